@@ -1,0 +1,16 @@
+export type * from './accounts';
+export * from './books';
+export type * from './chart';
+export * from './dreams';
+export * from './errors';
+export * from './limits';
+export * from './locales';
+export * from './notes';
+export * from './schemas/account';
+export * from './schemas/birth';
+export * from './schemas/fields';
+export * from './schemas/generation';
+export * from './text';
+export * from './transits';
+export * from './wording';
+export * from './zodiac';
