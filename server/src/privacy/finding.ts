@@ -1,0 +1,18 @@
+import type { HiddenKind } from '@sonaluna/domain';
+
+import { type Span, spanOf } from './text/spans';
+
+/** Findings of one kind with the same `identity` share a placeholder. */
+export type Finding = Span & { kind: HiddenKind; identity: string };
+
+export const findingAt = (text: string, span: Span, kind: HiddenKind): Finding => {
+  const detail = text.slice(span.start, span.end);
+  return { ...span, kind, identity: detail.replace(/[ ().-]/g, '') };
+};
+
+/** A pattern that needs context around the detail marks the detail as its closing group. */
+export const findMatches = (text: string, pattern: RegExp, kind: HiddenKind): Finding[] =>
+  [...text.matchAll(pattern)].map((match) => {
+    const { end } = spanOf(match);
+    return findingAt(text, { start: end - (match.groups?.detail ?? match[0]).length, end }, kind);
+  });

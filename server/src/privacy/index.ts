@@ -1,0 +1,3 @@
+export { filterDream, loadFilter } from './filterDream';
+export { hasPlaceholder } from './placeholders';
+export { visibleWords } from './visibleWords';
