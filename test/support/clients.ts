@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+
+import { DAY_MS, type BirthProfile, type User } from '@sonaluna/domain';
+import request from 'supertest';
+
+import { codeIn, type Mail } from '../../dev/inbox';
+import { SIGNATURE_HEADER, signWebhook } from '../../server/src/billing/signature';
+
+export const TEST_SECRETS = {
+  HASH_SECRET: 'a hash secret for tests alone',
+  BILLING_WEBHOOK_SECRET: 'a webhook secret for tests alone',
+};
+
+export const sampleProfile = (changes: Partial<BirthProfile> = {}): BirthProfile => ({
+  id: randomUUID(),
+  birthDate: '1990-05-14',
+  birthTime: '09:30',
+  timeUnknown: false,
+  placeName: 'London, England, United Kingdom',
+  lat: 51.5085,
+  lon: -0.1257,
+  tz: 'Europe/London',
+  houseSystem: 'placidus',
+  termsAcceptedAt: '2027-01-01T00:00:00.000Z',
+  ...changes,
+});
+
+export const freshEmail = () => `${randomUUID()}@example.com`;
+
+/** Calls the API as one phone. Each method gives a supertest request. */
+export const apiClient = (url: string, { deviceId = randomUUID() as string, token = '' } = {}) => {
+  const headers = {
+    ...(deviceId && { 'X-Device-Id': deviceId }),
+    ...(token && { Authorization: `Bearer ${token}` }),
+  };
+  return {
+    deviceId,
+    token,
+    headers,
+    get: (path: string, query = {}) => request(url).get(path).set(headers).query(query),
+    post: (path: string, body?: object | string) =>
+      request(url).post(path).set(headers).type('json').send(body),
+    delete: (path: string) => request(url).delete(path).set(headers),
+  };
+};
+
+export type ApiClient = ReturnType<typeof apiClient>;
+
+/** `profile` is posted to /chart first; `true` stands for the sample one. */
+type PersonOptions = { email?: string; deviceId?: string; profile?: BirthProfile | true };
+
+/** Makes guests and accounts through the API alone. `mailTo` lists mail newest first. */
+export const clientsFor = (
+  url: string,
+  mailTo: (email: string) => Mail[],
+  now = () => new Date(),
+) => {
+  const codeFor = (email: string) => codeIn(mailTo(email)[0]);
+
+  const sendWebhook = (event: object) => {
+    const body = JSON.stringify({
+      eventId: randomUUID(),
+      subscriptionId: randomUUID(),
+      occurredAt: now(),
+      premiumUntil: new Date(now().getTime() + 30 * DAY_MS),
+      ...event,
+    });
+    const signature = signWebhook(TEST_SECRETS.BILLING_WEBHOOK_SECRET, body);
+    return apiClient(url, { deviceId: '' })
+      .post('/billing/webhook', body)
+      .set(SIGNATURE_HEADER, signature);
+  };
+
+  const guest = async ({ deviceId, profile }: PersonOptions = {}) => {
+    const client = apiClient(url, { deviceId });
+    if (profile)
+      await client.post('/chart', profile === true ? sampleProfile() : profile).expect(200);
+    return client;
+  };
+
+  const signedIn = async ({ email = freshEmail(), ...options }: PersonOptions = {}) => {
+    const phone = await guest(options);
+    await phone.post('/auth/code', { email }).expect(204);
+    const { body } = await phone.post('/auth/verify', { email, code: codeFor(email) }).expect(200);
+    const client = apiClient(url, { deviceId: phone.deviceId, token: body.token });
+    return { ...client, email, user: body.user as User };
+  };
+
+  /** Premium for 30 days. */
+  const premium = async (options?: PersonOptions) => {
+    const client = await signedIn(options);
+    await sendWebhook({ userId: client.user.id }).expect(204);
+    return client;
+  };
+
+  return { codeFor, sendWebhook, guest, signedIn, premium };
+};
