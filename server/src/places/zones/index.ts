@@ -1,0 +1,2 @@
+export * from './historicalZone';
+export * from './localTime';
