@@ -1,0 +1,109 @@
+import type { IsoDate } from '@sonaluna/domain';
+import { action, makeObservable, observable } from 'mobx';
+
+import { foldText, searchTerms } from '../../services/storage/noteSearch';
+import { writtenText } from '../../services/storage/noteText';
+import type { StorageService } from '../../services/storage/StorageService';
+import type { StoredNote } from '../../types/storage';
+import { DayNote } from './DayNote';
+import { LazyValue } from './LazyValue';
+
+type Listed = { note: StoredNote; folded: string };
+
+const toListed = (note: StoredNote): Listed => ({ note, folded: foldText(writtenText(note)) });
+
+const newestFirst = (list: Listed[]) => list.sort((a, b) => (a.note.date < b.note.date ? 1 : -1));
+
+export class NotesStore {
+  /** The dates that have a note. Opening it reads keys only. */
+  readonly dates = new LazyValue<ReadonlySet<IsoDate>>(
+    new Set(),
+    async () => new Set(await this.storage.notes.ids()),
+  );
+
+  /** Every note, ready to be searched. */
+  readonly list = new LazyValue<Listed[]>([], async () =>
+    newestFirst((await this.readAll()).map(toListed)),
+  );
+
+  /** The dates whose last save failed. Their text lives only in memory until a retry works. */
+  readonly failedDates = observable.set<IsoDate>();
+
+  private readonly days = new Map<IsoDate, DayNote>();
+
+  constructor(private readonly storage: StorageService) {
+    makeObservable(this, { discardEdits: action });
+  }
+
+  /** Reads again whatever has been opened, which at start-up is nothing. */
+  async load(): Promise<void> {
+    const days = [...this.days.values()].map((day) => day.load());
+    await Promise.all([...days, this.dates.refresh(), this.list.refresh()]);
+  }
+
+  day(date: IsoDate): DayNote {
+    const day =
+      this.days.get(date) ?? new DayNote(date, this.storage.notes, (saved) => this.index(saved));
+    this.days.set(date, day);
+    return day;
+  }
+
+  hasNote(date: IsoDate): boolean {
+    return this.dates.value.has(date);
+  }
+
+  /** The notes of `list` that hold every word of the query, newest first. */
+  search(query: string): StoredNote[] {
+    const terms = searchTerms(query);
+    return this.list.value
+      .filter(({ folded }) => terms.every((term) => folded.includes(term)))
+      .map(({ note }) => note);
+  }
+
+  /** Includes text that could not be saved, so that an export rescues it. */
+  async readAll(): Promise<StoredNote[]> {
+    const byDate = new Map((await this.storage.notes.readAll()).map((note) => [note.date, note]));
+    for (const { unsaved, latest } of this.days.values()) {
+      if (unsaved && latest) byDate.set(latest.date, latest);
+    }
+    return [...byDate.values()];
+  }
+
+  /** Tells whether the note is gone. */
+  async remove(date: IsoDate): Promise<boolean> {
+    const day = this.day(date);
+    await day.open();
+    const { text } = day;
+    day.edit('');
+    const isRemoved = day.phase === 'ready' && (await day.save());
+    if (!isRemoved) day.edit(text);
+    return isRemoved;
+  }
+
+  /** Saves every edit now, and tells whether all are in storage. */
+  async flush(): Promise<boolean> {
+    const results = await Promise.all([...this.days.values()].map((day) => day.save()));
+    return results.every(Boolean);
+  }
+
+  discardEdits(): void {
+    this.days.forEach((day) => day.revert());
+    this.failedDates.clear();
+  }
+
+  private index({ date, latest, failure }: DayNote): void {
+    if (failure) this.failedDates.add(date);
+    else this.failedDates.delete(date);
+
+    if (this.hasNote(date) !== Boolean(latest)) {
+      this.dates.update((dates) => {
+        const others = [...dates].filter((other) => other !== date);
+        return new Set(latest ? [...others, date] : others);
+      });
+    }
+    this.list.update((list) => {
+      const others = list.filter(({ note }) => note.date !== date);
+      return latest ? newestFirst([toListed(latest), ...others]) : others;
+    });
+  }
+}
