@@ -1,1 +1,16 @@
+import type { Locale } from '../locales';
+import { composeWording } from './compose';
+import { english } from './languages/en';
+import type { Wording } from './types';
+
 export type * from './types';
+
+const WORDINGS: Record<Locale, Wording> = {
+  en: composeWording(english),
+  ru: composeWording(english),
+  zh: composeWording(english),
+  es: composeWording(english),
+  'pt-BR': composeWording(english),
+};
+
+export const wordingFor = (locale: Locale): Wording => WORDINGS[locale];

@@ -1,0 +1,46 @@
+import type { DaySky, TransitAspect } from '../transits';
+import { ASPECT_TYPES, BODIES, cyclic } from '../zodiac';
+import { dayNumber, weekdayOf } from './dates';
+import type { Language } from './language';
+
+const LEADING_TRANSITS = 2;
+const MAX_PROMPTS = 3;
+
+/** A transit that lasts past midnight gives its question on one day and its step on the next. */
+const promptOnDay = (language: Language, transit: TransitAspect, day: number) => {
+  const { transiting, natal, type } = transit;
+  return cyclic(
+    [language.transitThemes[transiting][natal].question, language.transitSteps[natal][type]],
+    day + BODIES.indexOf(natal) + ASPECT_TYPES.indexOf(type),
+  );
+};
+
+const explainTransits = (
+  { grammar, aspects, transitThemes }: Language,
+  transits: TransitAspect[],
+) =>
+  transits.map((transit, index) => {
+    const isNewTerm = transits.findIndex(({ type }) => type === transit.type) === index;
+    return grammar.sentences(
+      grammar.transitSentence(transit),
+      ...(isNewTerm ? [aspects[transit.type].inTransit] : []),
+      transitThemes[transit.transiting][transit.natal].text,
+    );
+  });
+
+export const composeDayWords = (language: Language, { date, transits, moonSign }: DaySky) => {
+  const day = dayNumber(date);
+  const leading = transits.slice(0, LEADING_TRANSITS);
+  const moon = language.days.moonSigns[moonSign];
+  const weekday = language.days.weekdays[weekdayOf(date)];
+  const prompts = new Set([
+    ...leading.map((transit) => promptOnDay(language, transit, day)),
+    cyclic(moon.prompts, day),
+    weekday.prompt,
+  ]);
+  const paragraphs = [
+    ...explainTransits(language, leading),
+    language.grammar.sentences(moon.text, weekday.text),
+  ];
+  return { prompts: [...prompts].slice(0, MAX_PROMPTS), explanation: paragraphs.join('\n\n') };
+};
