@@ -1,0 +1,48 @@
+import { wordingFor, type Chart, type ChartPoint, type Locale } from '@sonaluna/domain';
+
+import { chartFacts, type ChartFact } from './chartFacts';
+
+export type BriefedPlacement = ChartFact & { name: string; meaning?: string };
+
+/** Errs high for the tokenizers of current multilingual models. */
+export const estimateTokens = (text: string): number => {
+  const count = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
+  const latin = count(/[ -ÿ\n]/g);
+  const cyrillic = count(/\p{sc=Cyrillic}/gu);
+  return Math.ceil(latin * 0.3 + cyrillic * 0.4 + (text.length - latin - cyrillic) * 0.8);
+};
+
+const describe = ({ body, sign, house }: ChartFact, locale: Locale) => {
+  const words = wordingFor(locale);
+  const title = sign ? words.placementTitle(body, sign) : words.pointName(body);
+  const text = sign ? words.placementText(body, sign) : words.pointText(body);
+  if (!house || body === 'ascendant' || body === 'midheaven') return { name: title, meaning: text };
+  return {
+    name: `${title}${locale === 'zh' ? '，' : ', '}${words.houseName(house)}`,
+    meaning: `${text} ${words.bodyInHouseText(body, house)}`,
+  };
+};
+
+/**
+ * The chart's `points`, most relevant first, in the words of the app's own sheets. Each is named;
+ * explanations are added from the top for as long as `tokens` last.
+ */
+export const briefPlacements = (
+  chart: Chart,
+  points: readonly ChartPoint[],
+  locale: Locale,
+  tokens: number,
+): BriefedPlacement[] => {
+  const facts = chartFacts(chart);
+  const described = points
+    .flatMap((point) => facts.filter(({ body }) => body === point))
+    .map((fact) => {
+      const { name, meaning } = describe(fact, locale);
+      return { named: { ...fact, name }, meaning };
+    });
+  let left = tokens - estimateTokens(JSON.stringify(described.map(({ named }) => named)));
+  return described.map(({ named, meaning }) => {
+    left -= estimateTokens(JSON.stringify({ meaning }));
+    return left < 0 ? named : { ...named, meaning };
+  });
+};
