@@ -22,9 +22,9 @@ const explainTransits = (
   transits.map((transit, index) => {
     const isNewTerm = transits.findIndex(({ type }) => type === transit.type) === index;
     return grammar.sentences(
+      transitThemes[transit.transiting][transit.natal].text,
       grammar.transitSentence(transit),
       ...(isNewTerm ? [aspects[transit.type].inTransit] : []),
-      transitThemes[transit.transiting][transit.natal].text,
     );
   });
 

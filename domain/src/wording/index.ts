@@ -1,13 +1,14 @@
 import type { Locale } from '../locales';
 import { composeWording } from './compose';
 import { english } from './languages/en';
+import { russian } from './languages/ru';
 import type { Wording } from './types';
 
 export type * from './types';
 
 const WORDINGS: Record<Locale, Wording> = {
   en: composeWording(english),
-  ru: composeWording(english),
+  ru: composeWording(russian),
   zh: composeWording(english),
   es: composeWording(english),
   'pt-BR': composeWording(english),
