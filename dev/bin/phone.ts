@@ -1,0 +1,22 @@
+import { renderUnicodeCompact } from 'uqr';
+
+import { lanAddress } from '../expo/lanAddress';
+import { startMetro } from '../expo/metro';
+import { launch } from '../stack/launch';
+
+const host = process.env.HOST || lanAddress();
+
+if (!host) {
+  console.error("This computer is on no local network. Join the phone's Wi-Fi, or set HOST.");
+  process.exit(1);
+}
+
+await launch({
+  command: 'npm run phone',
+  env: { ...process.env, HOST: host },
+  onStarted: async ({ ports }, { url }) => {
+    const link = `exp://${await startMetro({ port: ports.metro, host, apiUrl: url })}`;
+    console.log(`\n${renderUnicodeCompact(link, { border: 2 })}`);
+    console.log(`Scan this on a phone that has Expo Go and is on the same network: ${link}`);
+  },
+});
