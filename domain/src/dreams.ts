@@ -25,7 +25,7 @@ export type DreamPreviewRequest = { text: string; locale: Locale; hide?: string[
 export type DreamPreview = { text: string; hidden: HiddenSpan[] };
 
 /** `words` are the `[start, end]` spans still visible; a phone cannot split Chinese by itself. */
-export type DreamPreviewReply = DreamPreview & { words: [number, number][] };
+export type DreamPreviewReply = DreamPreview & { words: [number, number][]; needsSupport: boolean };
 
 export type DreamRequest = DreamPreviewRequest & { feeling: Feeling; requestId?: string };
 

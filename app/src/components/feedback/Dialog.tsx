@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { styled } from 'styled-components/native';
+
+import { RADIUS } from '../../constants/theme';
+import { Button, type ButtonProps } from '../buttons/Button';
+import { Column } from '../layouts/Boxes';
+import { AppText, Heading } from '../typography/AppText';
+
+type DialogProps = {
+  title: string;
+  onClose: () => void;
+  message?: string;
+  actions?: ButtonProps[];
+  closeLabel?: string;
+  children?: ReactNode;
+};
+
+/** Shown while mounted. Android's back button closes it. */
+export const Dialog = ({
+  title,
+  message,
+  actions = [],
+  closeLabel,
+  onClose,
+  children,
+}: DialogProps) => {
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Scrim behavior="padding">
+        <Panel keyboardShouldPersistTaps="handled">
+          <Content $gap={14}>
+            <Heading>{title}</Heading>
+            {message ? <AppText tone="muted">{message}</AppText> : null}
+            {children}
+            <Column $gap={8}>
+              {actions.map((action) => (
+                <Button key={action.label} {...action} />
+              ))}
+              <Button kind="quiet" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
+            </Column>
+          </Content>
+        </Panel>
+      </Scrim>
+    </Modal>
+  );
+};
+
+const Scrim = styled(KeyboardAvoidingView)`
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  background-color: ${({ theme }) => theme.colors.scrim};
+`;
+
+const Panel = styled.ScrollView`
+  flex-grow: 0;
+  width: 90%;
+  max-width: 360px;
+  max-height: 84%;
+  border-radius: ${RADIUS.card}px;
+  background-color: ${({ theme }) => theme.colors.raised};
+`;
+
+const Content = styled(Column)`
+  padding: 22px 20px 12px;
+`;

@@ -1,0 +1,15 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Lora_400Regular } from '@expo-google-fonts/lora/400Regular';
+import { Lora_600SemiBold } from '@expo-google-fonts/lora/600SemiBold';
+import Feather from '@expo/vector-icons/Feather';
+
+export const FONTS = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Lora_400Regular,
+  Lora_600SemiBold,
+  ...Feather.font,
+};

@@ -1,0 +1,66 @@
+import { AI_TIMEOUT_MS, SECOND_MS } from '@sonaluna/domain';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+
+import { isFailure, RequestFailure, toRequestFailure } from './RequestFailure';
+
+const TRAVEL_MS = 15 * SECOND_MS;
+
+/** Outlasts the server's own limit, so that its verdict arrives first. */
+export const GENERATION_TIMEOUT_MS = AI_TIMEOUT_MS + TRAVEL_MS;
+
+export type Identity = {
+  current: () => { deviceId: string; token: string | null; profileId: string | undefined };
+  onTokenRejected: () => Promise<void>;
+  onProfileMissing: () => Promise<void>;
+};
+
+type ApiRequest = Pick<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data' | 'timeout'> & {
+  /** Guests may make this call, so an expired session repeats it as one. */
+  isForGuests?: boolean;
+};
+
+export class ApiClient {
+  constructor(
+    private readonly http: AxiosInstance,
+    private readonly identity: Identity,
+  ) {}
+
+  /** Rejects with a `RequestFailure`. */
+  async request<Reply>(request: ApiRequest): Promise<Reply> {
+    try {
+      return await this.sendInSession(request);
+    } catch (error) {
+      if (!isFailure(error, 'profile_missing')) throw error;
+      await this.identity.onProfileMissing();
+      return this.sendInSession(request);
+    }
+  }
+
+  private async sendInSession<Reply>({ isForGuests, ...request }: ApiRequest): Promise<Reply> {
+    const { token } = this.identity.current();
+    try {
+      return await this.send(request);
+    } catch (error) {
+      if (!token || !isFailure(error, 'sign_in_required')) throw error;
+      // A late refusal of an old token must not end a newer session.
+      if (token === this.identity.current().token) await this.identity.onTokenRejected();
+      if (!isForGuests) throw error;
+      return this.send(request);
+    }
+  }
+
+  private async send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+    const { deviceId, token, profileId } = this.identity.current();
+    const headers = {
+      'X-Device-Id': deviceId,
+      'X-Profile-Id': profileId,
+      Authorization: token && `Bearer ${token}`,
+    };
+    const { data, status } = await this.http
+      .request<Reply>({ timeout: TRAVEL_MS, ...request, headers })
+      .catch((error: unknown) => Promise.reject(toRequestFailure(error)));
+    // A hotel's sign-in page answers 200 too.
+    if (status !== 204 && typeof data !== 'object') throw new RequestFailure('unreachable');
+    return data;
+  }
+}

@@ -1,0 +1,85 @@
+import type { IsoDate, IsoInstant, Locale } from '@sonaluna/domain';
+import moment from 'moment-timezone';
+import 'moment/locale/en-gb';
+import 'moment/locale/es';
+import 'moment/locale/pt-br';
+import 'moment/locale/ru';
+import 'moment/locale/zh-cn';
+
+// Importing a locale makes it the global one.
+moment.locale('en');
+
+const ISO_DATE = 'YYYY-MM-DD';
+
+const IBERIAN = {
+  dayMonth: 'D [de] MMMM',
+  short: 'D MMM',
+  heading: 'dddd, D [de] MMMM',
+  month: 'MMMM [de] YYYY',
+};
+
+// moment has no patterns without the year. Keyed by its names for the locales.
+const PATTERNS = {
+  en: { dayMonth: 'MMMM D', short: 'MMM D', heading: 'dddd, MMMM D', month: 'MMMM YYYY' },
+  'en-gb': { dayMonth: 'D MMMM', short: 'D MMM', heading: 'dddd D MMMM', month: 'MMMM YYYY' },
+  ru: { dayMonth: 'D MMMM', short: 'D MMM', heading: 'dddd, D MMMM', month: 'MMMM YYYY' },
+  'zh-cn': { dayMonth: 'M月D日', short: 'M月D日', heading: 'M月D日 dddd', month: 'YYYY年M月' },
+  es: IBERIAN,
+  'pt-br': IBERIAN,
+};
+
+type DateLocale = keyof typeof PATTERNS;
+
+const DATE_LOCALES: Record<Locale, DateLocale> = {
+  en: 'en-gb',
+  ru: 'ru',
+  zh: 'zh-cn',
+  es: 'es',
+  'pt-BR': 'pt-br',
+};
+
+const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** The date on the device's calendar, now or at an instant. */
+export const deviceDate = (instant?: IsoInstant | number): IsoDate =>
+  moment(instant).format(ISO_DATE);
+
+export const addDays = (date: IsoDate, days: number): IsoDate =>
+  moment.utc(date).add(days, 'days').format(ISO_DATE);
+
+/** `23:41:07` */
+export const formatCountdown = (seconds: number): string =>
+  [seconds / 3600, (seconds / 60) % 60, seconds % 60]
+    .map((part) => String(Math.floor(part)).padStart(2, '0'))
+    .join(':');
+
+/** English follows the device's region: month first and Sunday first in North America. */
+export const createDateFormats = (locale: Locale, deviceTag = '') => {
+  const dateLocale = locale === 'en' && /-(US|CA)$/.test(deviceTag) ? 'en' : DATE_LOCALES[locale];
+  const patterns = PATTERNS[dateLocale];
+  // In UTC, so that no device zone can move a calendar date.
+  const formatter = (pattern: string) => (date: IsoDate) =>
+    capitalise(moment.utc(date).locale(dateLocale).format(pattern));
+
+  return {
+    /** 14 May 1990 */
+    full: formatter('LL'),
+    /** 7 January */
+    dayMonth: formatter(patterns.dayMonth),
+    /** 7 Jan */
+    short: formatter(patterns.short),
+    /** Thursday 7 January */
+    heading: formatter(patterns.heading),
+    /** January 2027 */
+    month: formatter(patterns.month),
+    /** Thu */
+    weekday: formatter('ddd'),
+    /** 0 for Sunday. */
+    firstWeekday: moment.localeData(dateLocale).firstDayOfWeek(),
+    /** On the clock of `zone`, or else the device's. */
+    time: (instant: IsoInstant | number, zone?: string) =>
+      (zone ? moment.tz(instant, zone) : moment(instant)).locale(dateLocale).format('LT'),
+  };
+};
+
+export type DateFormats = ReturnType<typeof createDateFormats>;
