@@ -6,7 +6,7 @@ const stopSignal = new Promise<string>((resolve) => {
 });
 
 const server = await startServer(process.env).catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
+  process.stderr.write(`${error instanceof Error ? error.message : String(error)}\n`);
   process.exit(1);
 });
 

@@ -17,7 +17,9 @@ const DEFAULT_PLANS: Plan[] = [
 const address = (...schemes: string[]) =>
   string()
     .required()
-    .test((url = '') => URL.canParse(url) && schemes.some((name) => url.startsWith(`${name}://`)))
+    .matches(new RegExp(`^(${schemes.join('|')})://`))
+    // pg takes a user with no host, for a Unix socket.
+    .test((url = '') => URL.canParse(url.replace('@/', '@socket/')))
     .label(`an address that starts with ${schemes.map((name) => `${name}://`).join(' or ')}`);
 
 const wholeNumber = (min: number) =>
@@ -61,7 +63,6 @@ const FIELDS = {
   BILLING_PLANS: array(planSchema)
     .json()
     .min(1)
-    .default(DEFAULT_PLANS)
     .label(`a JSON list such as ${JSON.stringify(DEFAULT_PLANS.slice(0, 1))}`),
   TRUST_PROXY: wholeNumber(0).default(0).label('the number of proxies in front of the server'),
   LOG_LEVEL: string()
@@ -112,7 +113,7 @@ export const readSettings = (env: Environment) => {
     rateLimitPerMinute: checked.RATE_LIMIT_PER_MINUTE,
     hashSecret: checked.HASH_SECRET,
     billingWebhookSecret: checked.BILLING_WEBHOOK_SECRET,
-    plans: checked.BILLING_PLANS,
+    plans: checked.BILLING_PLANS ?? DEFAULT_PLANS,
     trustProxy: checked.TRUST_PROXY,
     logLevel: checked.LOG_LEVEL,
   };

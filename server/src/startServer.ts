@@ -1,11 +1,7 @@
-import type { RequestListener } from 'node:http';
-
-import type { Express } from 'express';
-
 import { createServer } from './createServer';
 import { migrate } from './db/migrate';
 import { keepPurging } from './db/purge';
-import { listen } from './http/listen';
+import { listen, type Mount } from './http/listen';
 import { createParts, type ServerParts } from './parts';
 import { loadPlaces } from './places';
 import { loadFilter } from './privacy';
@@ -18,16 +14,13 @@ export type RunningServer = {
   stop: () => Promise<void>;
 };
 
-/** Listens once every route is ready. `mount` may put the API inside a larger site. */
-export const startServer = async (
-  env: Environment,
-  mount: (api: Express) => RequestListener = (api) => api,
-): Promise<RunningServer> => {
+/** Listens once every route is ready. */
+export const startServer = async (env: Environment, mount?: Mount): Promise<RunningServer> => {
   const parts = createParts(readSettings(env));
   const { settings, log, pool } = parts;
 
   const [migrations] = await Promise.all([migrate(settings), loadPlaces(), loadFilter()]);
-  const { port, close } = await listen(mount(createServer(parts)), settings);
+  const { port, close } = await listen(createServer(parts), settings, mount);
   const stopPurging = keepPurging(parts);
   log.info({ host: settings.host, port, migrations }, 'listening');
 

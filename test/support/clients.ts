@@ -5,11 +5,7 @@ import request from 'supertest';
 
 import { codeIn, type Mail } from '../../dev/inbox';
 import { SIGNATURE_HEADER, signWebhook } from '../../server/src/billing/signature';
-
-export const TEST_SECRETS = {
-  HASH_SECRET: 'a hash secret for tests alone',
-  BILLING_WEBHOOK_SECRET: 'a webhook secret for tests alone',
-};
+import { TEST_ENV } from './settings';
 
 export const sampleProfile = (changes: Partial<BirthProfile> = {}): BirthProfile => ({
   id: randomUUID(),
@@ -25,7 +21,15 @@ export const sampleProfile = (changes: Partial<BirthProfile> = {}): BirthProfile
   ...changes,
 });
 
+export const sampleDream = () => ({
+  text: 'I was walking through a flooded library, looking for a silver key.',
+  feeling: 'calm',
+  requestId: randomUUID(),
+});
+
 export const freshEmail = () => `${randomUUID()}@example.com`;
+
+export const anotherCode = (code: string) => (code === '000000' ? '000001' : '000000');
 
 /** Calls the API as one phone. Each method gives a supertest request. */
 export const apiClient = (url: string, { deviceId = randomUUID() as string, token = '' } = {}) => {
@@ -65,7 +69,7 @@ export const clientsFor = (
       premiumUntil: new Date(now().getTime() + 30 * DAY_MS),
       ...event,
     });
-    const signature = signWebhook(TEST_SECRETS.BILLING_WEBHOOK_SECRET, body);
+    const signature = signWebhook(TEST_ENV.BILLING_WEBHOOK_SECRET, body);
     return apiClient(url, { deviceId: '' })
       .post('/billing/webhook', body)
       .set(SIGNATURE_HEADER, signature);

@@ -7,19 +7,8 @@ import { createLog } from '../../server/src/log';
 import type { Mail } from '../../server/src/mail/mailer';
 import { createParts, type ServerParts } from '../../server/src/parts';
 import { readSettings, type Environment } from '../../server/src/settings';
-import { clientsFor, TEST_SECRETS } from './clients';
-
-/** Complete settings. Nothing can listen on port 0, so an address left as it is reaches no one. */
-export const TEST_ENV = {
-  ...TEST_SECRETS,
-  PORT: '0',
-  DATABASE_URL: 'postgres://127.0.0.1:0/sonaluna',
-  SMTP_URL: 'smtp://127.0.0.1:0',
-  MAIL_FROM: 'Sonaluna <hello@example.com>',
-  AI_BASE_URL: 'http://127.0.0.1:0/v1',
-  AI_MODEL: 'test',
-  RATE_LIMIT_PER_MINUTE: '10000000',
-};
+import { clientsFor } from './clients';
+import { TEST_ENV } from './settings';
 
 /** A clock that stands still until it is moved. */
 const settableClock = (start: string | Date) => {
@@ -60,15 +49,24 @@ export const startTestServer = async ({ env, ai, now = new Date() }: Options = {
   const sql = async (text: string, values?: unknown[]) =>
     (await parts.pool.query(text, values)).rows;
 
+  const readTables = async () => {
+    const tables = await sql(
+      "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'schemaversion' ORDER BY 1",
+    );
+    return Promise.all(
+      tables.map(async ({ name }) => ({ name, rows: await sql(`TABLE ${name}`) })),
+    );
+  };
+
+  const tablesWithRows = async () =>
+    (await readTables()).filter(({ rows }) => rows.length > 0).map(({ name }) => name);
+
   /** Every row of every table as one text, with bytes read as UTF-8. */
-  const dumpDatabase = async () => {
-    const tables = await sql("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
-    const rows = await Promise.all(tables.map(({ tablename }) => sql(`TABLE ${tablename}`)));
-    const cells = rows.flat().flatMap(Object.values);
-    return cells
+  const dumpDatabase = async () =>
+    (await readTables())
+      .flatMap(({ rows }) => rows.flatMap(Object.values))
       .map((cell) => (Buffer.isBuffer(cell) ? String(cell) : JSON.stringify(cell)))
       .join('\n');
-  };
 
   const stop = async () => {
     await close();
@@ -77,7 +75,7 @@ export const startTestServer = async ({ env, ai, now = new Date() }: Options = {
   };
 
   const clients = clientsFor(url, (email) => mail.filter(({ to }) => to === email), clock.now);
-  return { url, parts, clock, logs, mail, sql, dumpDatabase, stop, ...clients };
+  return { url, parts, clock, logs, mail, sql, tablesWithRows, dumpDatabase, stop, ...clients };
 };
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

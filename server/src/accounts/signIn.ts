@@ -7,6 +7,7 @@ import { ApiError } from '../http/errors';
 import { signInMail } from '../mail/signInMail';
 import type { ServerParts } from '../parts';
 import { codeClaims, signInClaims } from '../quotas/claims';
+import { takeLease } from '../quotas/leases';
 import { withQuota } from '../quotas/withQuota';
 import type { Client } from './caller';
 import { drawCode, redeemCode, storeCode } from './codes';
@@ -37,14 +38,13 @@ export const exchangeCode = async (
   { email, code }: { email: string; code: string },
 ): Promise<string> => {
   const { deviceId = randomUUID() } = client;
-  const { result: token } = await withQuota(parts, signInClaims(client), () =>
-    inTransaction(parts.pool, async (db) => {
-      // Throwing here would roll the wrong try back.
-      if (!(await redeemCode(parts, db, email, code))) return undefined;
-      await saveVerifiedUser(parts, db, email, await takeGuestProfile(parts, db, deviceId));
-      return openSession(parts, db, email, deviceId);
-    }),
-  );
+  await takeLease(parts, signInClaims(client));
+  const token = await inTransaction(parts.pool, async (db) => {
+    // Throwing here would roll the wrong try back.
+    if (!(await redeemCode(parts, db, email, code))) return undefined;
+    await saveVerifiedUser(parts, db, email, await takeGuestProfile(parts, db, deviceId));
+    return openSession(parts, db, email, deviceId);
+  });
   if (!token) throw new ApiError('code_invalid');
   return token;
 };
