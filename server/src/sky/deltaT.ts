@@ -6,7 +6,7 @@ const MEASURED = [
   { year: 2010, seconds: 66.1 },
   { year: 2015, seconds: 67.6 },
   { year: 2020, seconds: 69.4 },
-  { year: 2026, seconds: 69.1 },
+  { year: 2024, seconds: 69.1 },
 ];
 
 /** The long-term slowing of the Earth's spin, in seconds per century squared. */

@@ -1,6 +1,5 @@
 import { arcBetween, SECOND_MS, wrapDegrees } from '@sonaluna/domain';
 
-import { isOnArc } from './angles';
 import type { Motion } from './ephemeris';
 import { findRoot } from './roots';
 import { toWholeSecond } from './time';
