@@ -2,6 +2,7 @@ import type { Locale } from '../locales';
 import { composeWording } from './compose';
 import { english } from './languages/en';
 import { russian } from './languages/ru';
+import { chinese } from './languages/zh';
 import type { Wording } from './types';
 
 export type * from './types';
@@ -9,7 +10,7 @@ export type * from './types';
 const WORDINGS: Record<Locale, Wording> = {
   en: composeWording(english),
   ru: composeWording(russian),
-  zh: composeWording(english),
+  zh: composeWording(chinese),
   es: composeWording(english),
   'pt-BR': composeWording(english),
 };
