@@ -68,4 +68,9 @@ export type RecordKind = keyof Records;
 export type StorageProblem = { key: string; kind: RecordKind; cause: 'damaged' | 'newer' };
 
 /** A damaged record, exactly as it was found. */
-export type SetAsideRecord = { key: string; raw: string };
+export type SetAsideRecord = { key: string; kind: RecordKind; raw: string };
+
+export type UsageGroup =
+  'notes' | 'books' | 'bookDraft' | 'dreams' | 'profile' | 'caches' | 'setAside';
+
+export type Usage = { group: UsageGroup; count: number; bytes: number };

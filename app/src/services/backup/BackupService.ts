@@ -1,5 +1,3 @@
-import type { IsoInstant } from '@sonaluna/domain';
-
 import type { StoredNote } from '../../types/storage';
 import type { Files } from '../files/Files';
 import type { StorageService } from '../storage/StorageService';
@@ -13,18 +11,15 @@ export class BackupService {
     private readonly readNotes: () => Promise<StoredNote[]>,
   ) {}
 
-  /** Gives the time of the export. */
-  async share(): Promise<IsoInstant> {
+  async share(): Promise<void> {
     const { storage } = this;
     const now = new Date();
     const backup = await this.readDevice();
     await this.files.share(
       toBackupFile(backup, await storage.setAsideWriting(), storage.format, now),
     );
-    const at = now.toISOString();
     // The file has left, so failing to note the time does not make this a failed export.
-    await storage.lastExport.write({ at }).catch(() => undefined);
-    return at;
+    await storage.lastExport.write({ at: now.toISOString() }).catch(() => undefined);
   }
 
   /** Null when the person cancels. */

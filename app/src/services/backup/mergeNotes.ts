@@ -1,7 +1,7 @@
 import type { IsoDate } from '@sonaluna/domain';
 
 import type { StoredNote } from '../../types/storage';
-import { holdsText, joinTexts, withText, writtenText } from '../storage/noteText';
+import { holdsText, joinTexts, withText, writtenText } from '../../helpers/utils/noteText';
 
 /** The notes to write, and how many of them join two different texts of one date. */
 export const mergeNotes = (held: StoredNote[], incoming: StoredNote[]) => {

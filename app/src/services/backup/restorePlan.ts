@@ -3,12 +3,13 @@ import { LIBRARY_MAX_BOOKS, type Book, type BirthDetails } from '@sonaluna/domai
 import type { Backup, OpenedBackup } from './backupFile';
 import { mergeNotes } from './mergeNotes';
 
-export const SINGLE_PARTS = ['profile', 'reading', 'dreamDraft', 'bookDraft'] as const;
+const SINGLE_PARTS = ['profile', 'reading', 'dreamDraft', 'bookDraft'] as const;
 type SinglePart = (typeof SINGLE_PARTS)[number];
 
 export type RestorePlan = {
   /** The records to write. */
   additions: Backup;
+  addsNothing: boolean;
   joinedNotes: number;
   /** What stays in the file, because the device has room for one and keeps its own. */
   passedOver: SinglePart[];
@@ -29,10 +30,6 @@ const mergeBooks = (held: Book[], incoming: Book[]) => {
     .slice(0, Math.max(0, LIBRARY_MAX_BOOKS - held.length));
   return { books, booksWithoutRoom: missing.size - books.length };
 };
-
-export const addsNothing = ({ additions }: RestorePlan): boolean =>
-  additions.notes.length + additions.books.length === 0 &&
-  SINGLE_PARTS.every((part) => !additions[part]);
 
 /** What a file adds to a device. Nothing that the device shows is replaced. */
 export const planRestore = (device: Backup, file: OpenedBackup): RestorePlan => {
@@ -65,6 +62,12 @@ export const planRestore = (device: Backup, file: OpenedBackup): RestorePlan => 
     dreamDraft: fileDraft && fileDraft.text !== device.dreamDraft?.text,
     bookDraft: file.bookDraft && file.bookDraft.id !== device.bookDraft?.id,
   };
-  const passedOver = SINGLE_PARTS.filter((part) => differs[part] && !additions[part]);
-  return { additions, joinedNotes, passedOver, booksWithoutRoom, damaged: file.damaged };
+  return {
+    additions,
+    addsNothing: notes.length + books.length === 0 && !SINGLE_PARTS.some((part) => additions[part]),
+    joinedNotes,
+    passedOver: SINGLE_PARTS.filter((part) => differs[part] && !additions[part]),
+    booksWithoutRoom,
+    damaged: file.damaged,
+  };
 };

@@ -113,8 +113,8 @@ export class StorageService {
 
   /** The damaged records that may hold the person's words; none holds the device id. */
   async setAsideWriting(): Promise<SetAsideRecord[]> {
-    return (await this.records.rawEntries(['aside']))
-      .filter(([key]) => WRITING_KINDS.some((kind) => isAsideOf(key, kind)))
-      .map(([key, raw]) => ({ key, raw }));
+    return (await this.records.rawEntries(['aside'])).flatMap(([key, raw]) =>
+      WRITING_KINDS.filter((kind) => isAsideOf(key, kind)).map((kind) => ({ key, kind, raw })),
+    );
   }
 }

@@ -5,8 +5,9 @@ import {
   type KeyKind,
   type RecordKeeper,
 } from '../../helpers/storage';
+import type { Usage, UsageGroup } from '../../types/storage';
 
-const GROUPS = {
+const GROUPS: Record<UsageGroup, readonly KeyKind[]> = {
   notes: ['note'],
   books: ['book'],
   bookDraft: ['bookDraft'],
@@ -14,11 +15,7 @@ const GROUPS = {
   profile: ['profile', 'settings', 'account', 'device', 'cooldown', 'lastExport'],
   caches: CACHE_KINDS,
   setAside: ['aside'],
-} satisfies Record<string, readonly KeyKind[]>;
-
-export type UsageGroup = keyof typeof GROUPS;
-
-export type Usage = { group: UsageGroup; count: number; bytes: number };
+};
 
 export const measureUsage = async (records: RecordKeeper): Promise<Usage[]> => {
   const entries = await records.rawEntries(Object.values(GROUPS).flat());

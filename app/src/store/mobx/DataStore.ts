@@ -7,8 +7,7 @@ import { BackupService } from '../../services/backup/BackupService';
 import type { RestorePlan } from '../../services/backup/restorePlan';
 import type { Files } from '../../services/files/Files';
 import type { StorageService } from '../../services/storage/StorageService';
-import type { Usage } from '../../services/storage/usage';
-import type { SetAsideRecord, StorageProblem } from '../../types/storage';
+import type { SetAsideRecord, StorageProblem, Usage } from '../../types/storage';
 import { LazyValue } from './LazyValue';
 import type { NotesStore } from './NotesStore';
 
@@ -18,6 +17,8 @@ type DataParts = {
   notes: NotesStore;
   /** Loads every store again. */
   reload: () => Promise<unknown>;
+  /** Drops what the other stores hold only in memory, which `reload` would keep. */
+  discardUnsaved: () => void;
 };
 
 export type RestoreOffer = { backup: OpenedBackup; plan: RestorePlan };
@@ -56,8 +57,8 @@ export class DataStore {
 
   async exportBackup(): Promise<void> {
     await this.parts.notes.flush();
-    const at = await this.backups.share();
-    this.exportedAt.update(() => at);
+    await this.backups.share();
+    await this.load();
   }
 
   /** Asks for a file and tells what it would add. Null when the person cancels. */
@@ -73,14 +74,15 @@ export class DataStore {
   }
 
   async clear(): Promise<void> {
-    const { storage, files, notes, reload } = this.parts;
+    const { storage, files, notes, reload, discardUnsaved } = this.parts;
+    discardUnsaved();
     notes.discardEdits();
     await storage.clear().finally(reload);
     await files.removeLeftovers();
   }
 
-  dismissProblems(): void {
-    this.problems = [];
+  dismissProblems(cause: StorageProblem['cause']): void {
+    this.problems = this.problems.filter((problem) => problem.cause !== cause);
   }
 
   private report(problem: StorageProblem): void {

@@ -3,7 +3,7 @@ import { makeAutoObservable, observableRef, runInAction } from 'mobx';
 import uuid from 'react-native-uuid';
 
 import { storageFailureOf, type StorageFailure } from '../../helpers/storage';
-import { withText, writtenText } from '../../services/storage/noteText';
+import { withText, writtenText } from '../../helpers/utils/noteText';
 import type { StorageService } from '../../services/storage/StorageService';
 import type { StoredNote } from '../../types/storage';
 

@@ -26,6 +26,11 @@ export class LazyValue<T> {
     return this.reading;
   }
 
+  /** For a value that nothing keeps up to date between visits. */
+  reopen(): Promise<void> {
+    return this.status === 'ready' ? this.refresh() : this.open();
+  }
+
   /** Reads again, if it was ever opened. */
   refresh(): Promise<void> {
     if (this.status !== 'unopened') this.reading = this.fetch();

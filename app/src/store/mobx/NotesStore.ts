@@ -1,8 +1,8 @@
 import type { IsoDate } from '@sonaluna/domain';
-import { action, makeObservable, observable } from 'mobx';
+import { action, makeObservable, observable, runInAction } from 'mobx';
 
-import { foldText, searchTerms } from '../../services/storage/noteSearch';
-import { writtenText } from '../../services/storage/noteText';
+import { foldText, searchTerms } from '../../helpers/utils/noteSearch';
+import { writtenText } from '../../helpers/utils/noteText';
 import type { StorageService } from '../../services/storage/StorageService';
 import type { StoredNote } from '../../types/storage';
 import { DayNote } from './DayNote';
@@ -29,10 +29,13 @@ export class NotesStore {
   /** The dates whose last save failed. Their text lives only in memory until a retry works. */
   readonly failedDates = observable.set<IsoDate>();
 
+  /** A date whose save failed after its editor, where that would show, had left the screen. */
+  leftUnsaved: IsoDate | null = null;
+
   private readonly days = new Map<IsoDate, DayNote>();
 
   constructor(private readonly storage: StorageService) {
-    makeObservable(this, { discardEdits: action });
+    makeObservable(this, { leftUnsaved: observable, dismissUnsaved: action, discardEdits: action });
   }
 
   /** Reads again whatever has been opened, which at start-up is nothing. */
@@ -86,14 +89,24 @@ export class NotesStore {
     return results.every(Boolean);
   }
 
+  async leave(date: IsoDate): Promise<void> {
+    if (!(await this.day(date).save())) runInAction(() => (this.leftUnsaved = date));
+  }
+
+  dismissUnsaved(): void {
+    this.leftUnsaved = null;
+  }
+
   discardEdits(): void {
     this.days.forEach((day) => day.revert());
     this.failedDates.clear();
+    this.dismissUnsaved();
   }
 
   private index({ date, latest, failure }: DayNote): void {
     if (failure) this.failedDates.add(date);
     else this.failedDates.delete(date);
+    if (!failure && this.leftUnsaved === date) this.dismissUnsaved();
 
     if (this.hasNote(date) !== Boolean(latest)) {
       this.dates.update((dates) => {

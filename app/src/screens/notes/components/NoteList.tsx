@@ -1,0 +1,59 @@
+import type { IsoDate } from '@sonaluna/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+
+import { EmptyState, Heading } from '../../../components';
+import { GUTTER } from '../../../constants/theme';
+import { useLocale } from '../../../helpers/hooks/useLocale';
+import type { StoredNote } from '../../../types/storage';
+import { NoteCard } from './NoteCard';
+
+type NoteListProps = {
+  notes: StoredNote[];
+  query: string;
+  header: ReactElement;
+  onOpen: (date: IsoDate) => void;
+};
+
+const monthOf = (note?: StoredNote) => note?.date.slice(0, 'YYYY-MM'.length);
+
+export const NoteList = ({ notes, query, header, onOpen }: NoteListProps) => {
+  const { t } = useTranslation();
+  const { dates } = useLocale();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <FlatList
+      data={notes}
+      keyExtractor={(note) => note.date}
+      renderItem={({ item, index }) => (
+        <>
+          {monthOf(item) !== monthOf(notes[index - 1]) && <Month>{dates.month(item.date)}</Month>}
+          <NoteCard note={item} query={query} onOpen={onOpen} />
+        </>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          title={t('notes.noMatchTitle')}
+          text={t(query.trim() ? 'notes.noMatchText' : 'notes.noneInRange')}
+        />
+      }
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        paddingHorizontal: GUTTER,
+        paddingTop: 4,
+        paddingBottom: bottom + 24,
+      }}
+    />
+  );
+};
+
+const Month = styled(Heading)`
+  margin: 18px 4px 0;
+`;
