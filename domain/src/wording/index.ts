@@ -1,6 +1,7 @@
 import type { Locale } from '../locales';
 import { composeWording } from './compose';
 import { english } from './languages/en';
+import { spanish } from './languages/es';
 import { russian } from './languages/ru';
 import { chinese } from './languages/zh';
 import type { Wording } from './types';
@@ -11,7 +12,7 @@ const WORDINGS: Record<Locale, Wording> = {
   en: composeWording(english),
   ru: composeWording(russian),
   zh: composeWording(chinese),
-  es: composeWording(english),
+  es: composeWording(spanish),
   'pt-BR': composeWording(english),
 };
 

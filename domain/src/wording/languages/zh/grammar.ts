@@ -20,7 +20,7 @@ export const grammar: Grammar = {
   transitTitle: ({ transiting, natal, type }) =>
     `${name(transiting)}与你的${name(natal)}成${aspects[type].name}`,
   transitSentence: ({ transiting, natal, type }) =>
-    `天上的${name(transiting)}与你出生时${transiting === natal ? '它' : name(natal)}` +
+    `运行中的${name(transiting)}与你出生时${transiting === natal ? '它' : name(natal)}` +
     `所在的位置形成${aspects[type].name}。`,
-  headline: (subject, verb, object) => `${subject}${verb}${object}`,
+  headline: (subject, verb, object) => `${subject}正在${verb}${object}`,
 };
