@@ -9,7 +9,7 @@ import { fromRoot } from './paths';
 
 type Entry = 'start' | 'live' | 'phone' | 'sonaluna';
 
-export type ChildStackOptions = { command?: string[]; env?: NodeJS.ProcessEnv };
+export type ChildStackOptions = { command?: string[]; cwd?: string; env?: NodeJS.ProcessEnv };
 
 export const sourceCommand = (entry: Entry): string[] => [
   process.execPath,
@@ -26,7 +26,7 @@ export const startChildStack = async (options: ChildStackOptions = {}) => {
   const [program = '', ...args] = options.command ?? sourceCommand('sonaluna');
   const dataDir = await mkdtemp(path.join(tmpdir(), 'sonaluna-'));
   const child = spawn(program, args, {
-    cwd: fromRoot(),
+    cwd: options.cwd ?? fromRoot(),
     env: {
       ...cleanEnvironment(),
       PORT: '0',

@@ -6,6 +6,7 @@ import { StorageService } from '../../app/src/services/storage/StorageService';
 import type { ChildStack } from '../../dev/stack/child';
 import { settleIn, type SeedOptions } from './appData';
 import { apiClient, sampleProfile } from './clients';
+import { signInOnStack } from './stackAccount';
 
 const storageOver = (items: Map<string, string>) => {
   const keyValues = {
@@ -19,20 +20,6 @@ const storageOver = (items: Map<string, string>) => {
     multiRemove: async (keys: string[]) => keys.forEach((key) => items.delete(key)),
   };
   return new StorageService({ keyValues, secrets: keyValues, secureId: randomUUID });
-};
-
-const signIn = async (
-  { url, desk }: ChildStack,
-  deviceId: string,
-  email: string,
-  premium: boolean,
-) => {
-  const phone = apiClient(url, { deviceId });
-  await phone.post('/auth/code', { email }).expect(204);
-  const code = await desk.latestCode(email);
-  const { token } = (await phone.post('/auth/verify', { email, code }).expect(200)).body;
-  if (premium) await desk.setAccount({ email, premium });
-  return { token, user: (await apiClient(url, { deviceId, token }).get('/me').expect(200)).body };
 };
 
 /** The localStorage of such a person, whose chart and account are made on the real server. */
@@ -49,8 +36,10 @@ export const seededItems = async (
   if (as !== 'newcomer') {
     const { deviceId } = storage;
     const cast = await apiClient(stack.url, { deviceId }).post('/chart', profile).expect(200);
-    const session =
-      as === 'guest' ? undefined : await signIn(stack, deviceId, email, as === 'premium');
+    const premium = as === 'premium';
+    const account =
+      as === 'guest' ? undefined : await signInOnStack(stack, { email, deviceId, premium });
+    const session = account && { token: account.token, user: await account.me() };
     await settleIn(storage, { profile, chart: cast.body, locale, session });
   }
   await seed?.(storage, profile);
