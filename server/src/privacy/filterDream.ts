@@ -1,6 +1,7 @@
 import { DEFAULT_LOCALE, type DreamPreview, type DreamPreviewRequest } from '@sonaluna/domain';
 
 import { findChosenWords } from './chosenWords';
+import { findAddresses } from './details/addresses';
 import { findEmails } from './details/emails';
 import { findHandles } from './details/handles';
 import { findLinks } from './details/links';
@@ -9,13 +10,29 @@ import type { Finding } from './finding';
 import { findNames } from './names/findNames';
 import { createPlaceholders } from './placeholders';
 import { cleanText } from './text/cleanText';
+import { fold } from './text/fold';
 import { blankOut, mergeSpans, replaceSpans } from './text/spans';
 
-// Surest first: each finder reads only what the earlier ones left.
-const FINDERS = [findEmails, findLinks, findHandles, findNumbers, findNames];
+/** Reads the text folded, and as it was typed where capitals matter. */
+type Finder = (folded: string, typed: string) => Finding[];
 
-const findDetails = (text: string): Finding[] =>
-  FINDERS.reduce<Finding[]>((found, find) => [...found, ...find(blankOut(text, found))], []);
+// Surest first: each finder reads only what the earlier ones left.
+const FINDERS: Finder[] = [
+  findEmails,
+  findLinks,
+  findHandles,
+  findAddresses,
+  findNumbers,
+  findNames,
+];
+
+const findDetails = (typed: string): Finding[] => {
+  const folded = fold(typed);
+  return FINDERS.reduce<Finding[]>(
+    (found, find) => [...found, ...find(blankOut(folded, found), blankOut(typed, found))],
+    [],
+  );
+};
 
 export const filterDream = ({ text, locale, hide = [] }: DreamPreviewRequest): DreamPreview => {
   const clean = cleanText(text);

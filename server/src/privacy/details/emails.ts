@@ -1,5 +1,4 @@
 import { type Finding, findMatches } from '../finding';
-import { fold } from '../text/fold';
 import { anyOf, WORD_END } from '../text/patterns';
 import { COMMON_ENDING, LABEL, SPOKEN_DOT } from './domains';
 
@@ -31,4 +30,4 @@ const SPOKEN = new RegExp(
 );
 
 export const findEmails = (text: string): Finding[] =>
-  [WRITTEN, SPOKEN].flatMap((pattern) => findMatches(fold(text), pattern, 'email'));
+  [WRITTEN, SPOKEN].flatMap((pattern) => findMatches(text, pattern, 'email'));

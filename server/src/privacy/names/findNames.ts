@@ -1,4 +1,7 @@
-import { type Finding, findMatches } from '../finding';
+import { findChineseNames } from '../chinese/chineseNames';
+import type { Finding } from '../finding';
+import { findAlphabeticNames } from './alphabeticNames';
+import { identifyPeople } from './people';
 
-export const findNames = (text: string): Finding[] =>
-  findMatches(text, /(?<=[\p{L},] )\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+)*/gu, 'name');
+export const findNames = (text: string, typed: string): Finding[] =>
+  identifyPeople([...findAlphabeticNames(text, typed), ...findChineseNames(text)]);

@@ -7,6 +7,11 @@ export const fold = (text: string): string =>
 /** Turkish İ is the one letter that would grow longer in lower case. */
 export const lowerCase = (text: string): string => text.replaceAll('İ', 'i').toLowerCase();
 
-export const splitList = (list: string): string[] => list.trim().split(/\s+/);
+/** The entries of a list stand between spaces; an underscore joins the words of one entry. */
+export const splitList = (list: string): string[] =>
+  list
+    .trim()
+    .split(/\s+/)
+    .map((entry) => entry.replaceAll('_', ' '));
 
 export const foldedSet = (list: string): ReadonlySet<string> => new Set(splitList(fold(list)));

@@ -1,0 +1,54 @@
+import {
+  type Characters,
+  LONGEST_CHINESE_WORD,
+  packChineseWord,
+} from '../../server/src/privacy/lexicon/chinese';
+import type { CountedWord, Headword } from './chineseSources';
+import { ownSet } from './sources';
+
+// Newspapers, which the counts come from, seldom mention what people dream of.
+const DEAREST_HEADWORD = 13;
+const DEAREST_FIGURE = 10;
+const COMMON_IN_NAMES = 6.6;
+const NOUN = /^n/;
+const NAME = /^nr/;
+
+/** Every word but personal names, which the filter works out from their characters. */
+export const buildChineseLexicon = (
+  headwords: Headword[],
+  counted: CountedWord[],
+  { surnames, givenNames }: Characters,
+): Map<string, number> => {
+  const figures = ownSet('figures.zh');
+  const people = new Set(headwords.filter(({ isPerson }) => isPerson).map(({ word }) => word));
+  const known = new Set(headwords.filter(({ isPerson }) => !isPerson).map(({ word }) => word));
+  const total = counted.reduce((sum, { count }) => sum + count, 0);
+  const isCommon = (cost = Infinity) => cost <= COMMON_IN_NAMES;
+
+  const hasShapeOfName = ([first = '', second = '', third]: string) => {
+    if (third) return false;
+    if ('小老阿'.includes(first) && isCommon(surnames[second])) return true;
+    return ('小阿'.includes(first) || isCommon(surnames[first])) && isCommon(givenNames[second]);
+  };
+  const isName = ({ word, tag }: CountedWord) =>
+    word.length > 1 &&
+    !known.has(word) &&
+    (NAME.test(tag) || people.has(word) || (NOUN.test(tag) && hasShapeOfName(word)));
+
+  const uncounted = [...known, ...figures].map((word) => ({ word, count: 1, tag: 'n' }));
+  const words = [...uncounted, ...counted.filter((entry) => !isName(entry))];
+
+  return new Map(
+    words
+      .filter(({ word }) => word.length <= LONGEST_CHINESE_WORD)
+      .map(({ word, count, tag }) => {
+        const cost = Math.min(
+          Math.log(total / count),
+          known.has(word) && word.length > 1 ? DEAREST_HEADWORD : Infinity,
+          figures.has(word) ? DEAREST_FIGURE : Infinity,
+        );
+        const mayBeName = NOUN.test(tag) && hasShapeOfName(word) && !figures.has(word);
+        return [word, packChineseWord({ cost, mayBeName })];
+      }),
+  );
+};

@@ -1,0 +1,29 @@
+import { anyOf, WORD_END } from '../../text/patterns';
+import { houseNumber, streetPattern, wordOtherThan } from './streetPattern';
+
+const STREET = `(?:(?:улиц[аеуы]|(?:проспект|бульвар|проезд|тупик|микрорайон)[аеу]?|переул(?:ок|к[аеу])|шоссе|набережн(?:ая|ой|ую))${WORD_END}|${anyOf('ул пр пр-т пр-кт просп пер б-р наб мкр')}${WORD_END}\\.?)`;
+
+const NAME_WORD = wordOtherThan(`
+  и а но в во на с со по к у за из от до где там тут был была было были уже около это я мы он она не
+  стоит стояло стояли минус плюс градусов ещё всего примерно часа лет год дом д
+`);
+const NAME = `(?:\\d{1,3}(?:-?[а-я]{1,2})? (?:лет )?)?${NAME_WORD}(?: ${NAME_WORD})?`;
+const ADJECTIVE = `(?:\\d{1,2}-?[а-я]{1,2} |(?:больш|мал)(?:ая|ой|ую) )?[а-я-]{3,30}(?:ая|ой|ую|ий|ый|ом|ое|ому|ей)${WORD_END}`;
+
+const NUMBER = houseNumber(
+  'раз раза лет год года году часа часов минут градусов человек метров утра ночи вечера этаж этаже',
+);
+const FLAT = `,? ?${anyOf('квартира квартире квартиру кв корпус корп к строение стр подъезд')}\\.? ?\\d{1,4}`;
+const HOUSE_WORD = '(?:доме?|д\\.?) ?(?:№ ?)?';
+const HOUSE = `,? (?:${HOUSE_WORD})?(?:\\d{1,3}к\\d|${NUMBER})(?:${FLAT}){0,3}`;
+
+export const RUSSIAN_ADDRESSES = [
+  `${STREET} ?${NAME}${HOUSE}`,
+  `${ADJECTIVE} ${STREET}${HOUSE}`,
+  `${STREET} ?(?<proper>${NAME_WORD})`,
+  `(?<=[а-я,] )(?<proper>${ADJECTIVE}) ${STREET}`,
+  // In speech the word "street" is left out: «на Ленина 15».
+  `(?<=(?:на|по|адрес|адресу):? )(?<proper>${NAME_WORD})${HOUSE}`,
+  `${NAME_WORD},? (?:${HOUSE_WORD})?${NUMBER}(?:${FLAT}){1,3}`,
+  `(?<=на )${NAME_WORD},? ${HOUSE_WORD}${NUMBER}`,
+].map(streetPattern);

@@ -1,0 +1,61 @@
+import { foldedSet } from '../../text/fold';
+import { anyOf } from '../../text/patterns';
+import type { Grammar } from './types';
+
+const MASS_NOUNS = foldedSet(`
+  amber april ash august autumn basil cash chance charity clay coral crystal dawn destiny faith grace
+  harmony hope ivy jasmine joy june may mercy miles patience serenity summer
+`);
+
+const IRREGULAR_VERBS = anyOf(`
+  had has did does would could wouldn't wouldnt couldn't couldnt didn't didnt doesn't won't can't
+  came went got took gave made kept held stood sat ran drove threw brought left led put saw knew
+  thought found lost wore ate drank swam flew fell hid began became broke bought caught cut drew dug
+  felt grew hit let lit met rode sang sent shook slept spoke stole taught told woke wrote built sank
+  comes goes gets takes gives keeps holds stands sits runs walks turns looks shows starts wants
+`);
+
+export const english: Grammar = {
+  titles: foldedSet('mr mrs ms mx dr prof rev sgt capt fr'),
+  relations: foldedSet(`
+    friend friends bestie bff buddy pal mate boyfriend girlfriend bf gf partner husband hubby wife
+    fiance fiancee ex crush sister sisters sis brother brothers bro twin son daughter cousin cousins
+    niece nephew aunt auntie aunty uncle grandma grandpa granny nana grandmother grandfather grandson
+    granddaughter mother father mom mum dad stepdad stepmom stepsister stepbrother godmother law baby
+    kid kids boss manager supervisor coworker worker colleague classmate roommate flatmate housemate
+    teammate neighbor neighbour landlord landlady teacher professor coach therapist doctor nurse
+    dentist pastor officer miss sir student client
+  `),
+  naming: foldedSet('named nicknamed'),
+  determiners: foldedSet(`
+    a an the my your his its our their one some any no every each another of single
+    red white black pink yellow blue
+  `),
+  locatives: foldedSet(
+    'in to from at near over through around across of into last next early late',
+  ),
+  particles: foldedSet('de del la le van von der den di da al el bin ibn'),
+  fillers: foldedSet(`
+    just then also still suddenly finally slowly quietly always never even already really only
+    literally somehow actually both not
+  `),
+  copulas: foldedSet("was is were are wasn't wasnt isn't kept keeps started"),
+  personVerbs: foldedSet(`
+    said says saying told tells telling asked asks asking called calls calling texted texts messaged
+    phoned emailed whispered whispering yelled yelling shouted shouting screamed screaming replied
+    answered laughed laughs laughing smiled smiles smiling cried crying waved waving hugged kissed
+    handed gave drove driving wore wearing talked talking wrote promised apologized married cooked
+    cooking holding wanted showed invited pregnant
+  `),
+  thingVerbs: foldedSet(`
+    felt seemed fell falling filled filling faded fading grew growing bloomed broke breaking came
+    coming covered covering spread shone glowed glowing flooded washed returned ended ending passed
+    crept climbed smelled melted became turned stretched rained gone
+  `),
+  verbShape: new RegExp(`(?:..ed|...ing|^${IRREGULAR_VERBS})$`),
+  standsBare: (word) => MASS_NOUNS.has(word),
+  companyBefore:
+    /\b(?:me (?:and|n|&)|name (?:is|was)|(?:talk|talked|talking|married) to|texted|texting|hugged|kissed|dating) $/,
+  companyAfter:
+    /^(?: (?:and|n|&) (?:i (?:were|are|both)|me)\b| from (?:work|(?:high |middle )?school|college|uni|church|class|accounting|hr)\b|, (?:my|our) |,? who\b)/,
+};

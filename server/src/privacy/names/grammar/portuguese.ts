@@ -1,0 +1,38 @@
+import { foldedSet } from '../../text/fold';
+import { anyOf } from '../../text/patterns';
+import type { Grammar } from './types';
+
+const IRREGULAR_VERBS = anyOf('foi ia vai disse diz veio vinha fez teve tinha pôs quis trouxe deu');
+
+export const portuguese: Grammar = {
+  titles: foldedSet('sr sra srta dr dra dona dom frei'),
+  relations: foldedSet(`
+    amigo amiga amigos amigas namorado namorada noivo noiva marido esposo esposa ex crush ficante
+    irmão irmã irmãos irmãs irmãzinha irmãozinho filho filha filhos filhas primo prima primos primas
+    sobrinho sobrinha tio tia avô vó vovó neta mãe pai sogro sogra cunhado cunhada nora genro
+    padrinho madrinha dinda afilhado afilhada comadre compadre bebê chefe gerente colega vizinho
+    vizinha professor professora prof doutor doutora psicólogo psicóloga terapeuta pastor padre
+    senhor senhora seu
+  `),
+  naming: foldedSet('apelidado apelidada'),
+  // Names take the definite article too ("a Flor"), so it is no sign of a thing.
+  determiners: foldedSet(`
+    um uma uns umas num numa meu minha sua esse essa aquele aquela outro outra muito muita tanta cada
+  `),
+  locatives: foldedSet('em no na pra pro para até de pelo sobre'),
+  particles: foldedSet('de da do das dos van von'),
+  fillers: foldedSet('me te se lhe nos não já só também tb tbm sempre nunca ainda nem'),
+  copulas: foldedSet('era estava está tava tá estavam ficava ficou continuava'),
+  personVerbs: foldedSet(`
+    disse dizia falou falava falando perguntou perguntava ligou ligava chamou chamava gritou gritava
+    gritando contou contava sussurrou respondeu respondia escreveu mandou ria riu rindo sorria sorriu
+    sorrindo chorava chorou chorando abraçou abraçava beijou beijava acenava dirigia dirigindo
+    cozinhava pediu pedia segurava grávida
+  `),
+  thingVerbs: foldedSet('entrava brilhava caía enchia cobria crescia saía nascia batia'),
+  verbShape: new RegExp(`(?:[aei]ndo|^${IRREGULAR_VERBS})$`),
+  standsBare: () => false,
+  companyBefore: /\b(?:eu e(?: [oa])?|se chamava|se chama|me chamo|nome (?:e|era)|tal de) $/,
+  companyAfter:
+    /^(?: e eu [a-z]+mos\b| d[oa] (?:trabalho|trampo|servico|escola|faculdade|facul|igreja|academia)\b|, (?:meu|minha) )/,
+};
