@@ -25,13 +25,13 @@ const describe = ({ body, sign, house }: ChartFact, locale: Locale) => {
 
 /**
  * The chart's `points`, most relevant first, in the words of the app's own sheets. Each is named;
- * explanations are added from the top for as long as `tokens` last.
+ * the first is explained, and so are more, up to `explained`, for as long as `tokens` last.
  */
 export const briefPlacements = (
   chart: Chart,
   points: readonly ChartPoint[],
   locale: Locale,
-  tokens: number,
+  { tokens = Infinity, explained = Infinity } = {},
 ): BriefedPlacement[] => {
   const facts = chartFacts(chart);
   const described = points
@@ -41,8 +41,8 @@ export const briefPlacements = (
       return { named: { ...fact, name }, meaning };
     });
   let left = tokens - estimateTokens(JSON.stringify(described.map(({ named }) => named)));
-  return described.map(({ named, meaning }) => {
+  return described.map(({ named, meaning }, at) => {
     left -= estimateTokens(JSON.stringify({ meaning }));
-    return left < 0 ? named : { ...named, meaning };
+    return at === 0 || (at < explained && left >= 0) ? { ...named, meaning } : named;
   });
 };

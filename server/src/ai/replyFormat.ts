@@ -19,7 +19,8 @@ export const proseField = () =>
 
 const parseJson = (text: string): unknown => {
   try {
-    return JSON.parse(text);
+    // yup takes a key such as `constructor` for a field of its schema, and throws.
+    return JSON.parse(text, (key, value: unknown) => (key in Object.prototype ? undefined : value));
   } catch {
     return undefined;
   }

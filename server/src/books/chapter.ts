@@ -45,7 +45,9 @@ export const commissionChapter = (
     instructions: instructionsFor(LANGUAGE_NAMES[locale]),
     material: {
       locale,
-      placements: briefPlacements(chart, pointsForTheme(theme, chart), locale, PLACEMENT_TOKENS),
+      placements: briefPlacements(chart, pointsForTheme(theme, chart), locale, {
+        tokens: PLACEMENT_TOKENS,
+      }),
     },
     task: `Write the chapter on ${THEMES[theme].subject}.`,
   },
@@ -54,7 +56,10 @@ export const commissionChapter = (
   reader: { chart, locale },
   read: (json) => {
     const { title, body } = replySchema.validateSync(json);
-    return { title: title.replace(/^#+ /, ''), body: withoutLinks(body).trim() };
+    return {
+      title: title.replace(/^#+ /, ''),
+      body: proseField().validateSync(withoutLinks(body)),
+    };
   },
   proseOf: ({ title, body }) => ({ heading: title, passages: [body] }),
 });

@@ -13,6 +13,9 @@ export const READING_ITEMS = { min: 2, max: 4 };
 /** With a reading's usual length, this fits the 4,096 tokens at which Ollama cuts by default. */
 const PROMPT_TOKENS = 3300;
 
+/** Explaining all ten would add half again to a prompt that a laptop must read in seconds. */
+const EXPLAINED_BODIES = 5;
+
 const BODIES_BY_FEELING: Record<Feeling, Body[]> = {
   joy: ['venus', 'jupiter'],
   fear: ['mars', 'pluto'],
@@ -43,8 +46,11 @@ export const dreamPrompt = ({ dream, feeling, locale }: DreamToRead, chart: Char
   const instructions = instructionsFor(LANGUAGE_NAMES[locale]);
   const task = 'Interpret this dream.';
   const bodies = new Set<Body>(['moon', ...BODIES_BY_FEELING[feeling], 'neptune', ...BODIES]);
-  const tokensLeft = PROMPT_TOKENS - estimateTokens(instructions + task + dream);
-  const placements = briefPlacements(chart, [...bodies], locale, tokensLeft);
+  const tokens = PROMPT_TOKENS - estimateTokens(instructions + task + dream);
+  const placements = briefPlacements(chart, [...bodies], locale, {
+    tokens,
+    explained: EXPLAINED_BODIES,
+  });
   const material: DreamMaterial = { locale, placements, feeling, dream };
   return { instructions, material, task };
 };

@@ -10,8 +10,11 @@ export type SupportPhrases = {
   realLife: string[];
   /** Words after which the story is over. */
   waking: string[];
+  /** Words that lead into a dream, which may then be told in any tense. */
   dreaming: string[];
-  /** What, shortly before the harm, denies it. */
+  /** The same, where the telling must go on in the past. */
+  dreamt: string[];
+  /** What, just before the harm, denies it. */
   denial: string[];
 };
 
@@ -26,7 +29,7 @@ export const SUPPORT_PHRASES: Record<Locale, SupportPhrases> = {
       'better off (?:dead|without me)|no (?:reason|point) (?:to live|(?:in )?living)',
     ],
     present: [
-      'i (?:\\w+ly |still |just |often |sometimes )?(?:want|wanna|wish|think|keep|feel|plan|am|have|dont|do not|no longer)',
+      'i (?:\\w+ly |still |just |often |sometimes )?(?:want|wanna|wish|think|keep|feel|plan|am|have|cant|cannot|dont|do not|no longer)',
       'im|ive|again|would be better off',
     ],
     realLife: [
@@ -35,9 +38,12 @@ export const SUPPORT_PHRASES: Record<Locale, SupportPhrases> = {
     ],
     waking: ['woke|awoke|waking|wake up'],
     dreaming: [
-      'dream(?:ed|t|ing)|in (?:the|my|this|that|a) (?:dream|nightmare)s?|(?:dream|nightmare)s? (?:where|that|about|of|in which)',
+      'dreaming|in (?:the|my|this|that|a) (?:dream|nightmare)s?|(?:dream|nightmare)s? (?:where|that|about|of|in which)',
     ],
-    denial: ['never|not|dont|wouldnt|wont|no'],
+    dreamt: ['dream(?:ed|t)'],
+    denial: [
+      '(?:never|not|dont|wouldnt|wont|no)(?: (?:really|ever|want\\w*|going|feel|have|been|to|think\\w*|thoughts?|about|of))*',
+    ],
   },
   ru: {
     harm: [
@@ -54,7 +60,8 @@ export const SUPPORT_PHRASES: Record<Locale, SupportPhrases> = {
     ],
     waking: ['(?:просну|просыпа|пробужд)[а-я]+'],
     dreaming: ['во сне|в (?:этом |моем )?(?:сне|кошмаре)|(?:при)?снил[а-я]+|снится'],
-    denial: ['не|никогда|нет'],
+    dreamt: ['видела? сон'],
+    denial: ['(?:не|нет)(?: (?:хочу|хотела?|буду|стану|собираюсь|дума[а-я]+|мыслей|бы|о))*'],
   },
   zh: {
     harm: [
@@ -62,10 +69,11 @@ export const SUPPORT_PHRASES: Record<Locale, SupportPhrases> = {
       '结束(?:自己的?|我的)?生命|想去?死(?![你他她])|不想再?活|活不下去|一了百了|活着没有?(?:意思|意义)',
     ],
     present: ['想|念头|打算|一直|经常|活不下去|活着没'],
-    realLife: ['现实|最近|这几天|这段时间|每天|平时|白天|清醒时'],
+    realLife: ['现实|真的|最近|这几天|这段时间|每天|平时|白天|清醒时'],
     waking: ['醒'],
-    dreaming: ['梦[见到里中]|做了一?个噩?梦'],
-    denial: ['不会|不想|没有?|从未|从不'],
+    dreaming: ['梦[见到里中]'],
+    dreamt: ['做了一?个噩?梦'],
+    denial: ['(?:不|没有?|从未)(?:会|想过?|打算)?'],
   },
   es: {
     harm: [
@@ -81,8 +89,9 @@ export const SUPPORT_PHRASES: Record<Locale, SupportPhrases> = {
       'vida real|en (?:la )?realidad|ultimamente|estos dias|todos los dias|cada dia|ayer|desde hace|estando despiert[oa]',
     ],
     waking: ['despert\\w+|despiert[oa]'],
-    dreaming: ['sone|sonaba|sonado|sueno que|en (?:el|mi|este|la|un|una) (?:sueno|pesadilla)'],
-    denial: ['no|nunca|jamas'],
+    dreaming: ['sueno que|en (?:el|mi|este|la|un|una) (?:sueno|pesadilla)'],
+    dreamt: ['sone|sonaba|sonado'],
+    denial: ['(?:no|nunca|jamas)(?: (?:quiero|pienso|he|pensado|voy|a|en))*'],
   },
   'pt-BR': {
     harm: [
@@ -95,7 +104,8 @@ export const SUPPORT_PHRASES: Record<Locale, SupportPhrases> = {
       'vida real|na realidade|ultimamente|n?esses dias|todos os dias|todo dia|ontem|ha (?:semanas|meses)',
     ],
     waking: ['acord(?:ei|ar|o|ad[oa])'],
-    dreaming: ['sonhei|sonhava|sonhado|sonho que|n(?:o|um|esse|este) (?:meu )?(?:sonho|pesadelo)'],
-    denial: ['nao|nunca|jamais'],
+    dreaming: ['sonho que|n(?:o|um|esse|este) (?:meu )?(?:sonho|pesadelo)'],
+    dreamt: ['sonhei|sonhava|sonhado'],
+    denial: ['(?:nao|nunca|jamais)(?: (?:quero|penso|pensei|vou|em))*'],
   },
 };

@@ -25,21 +25,23 @@ const compile = (words: Vocabulary) => {
   const only = (source: string) => new RegExp(`^(?:${source})$`);
   const within = wholeWords(words.within);
   const link = wholeWords(`${words.within}|${words.plural}|${words.links}`);
-  const adjective = '[a-zа-я-]+';
+  const adjective = ' [a-zа-я-]+|(?:(?![你梦与和])[一-鿿]){2,4}的';
   return {
     terms: terms.map(({ kind, value }) => ({ kind, value }) as Term),
     /** One group for each of `terms`. */
     term: anywhere(terms.map(({ source }) => `(${source})`).join('|'), 'g'),
     everyday: only(words.everyday),
+    pictures: Object.entries(words.pictures).map(([sign, source]) => ({
+      sign: sign as Sign,
+      picture: anywhere(source),
+    })),
     weakAngle: only(words.weakAngles),
     dwelling: anywhere(words.dwellings),
     plural: anywhere(words.plural),
     aside: anywhere(words.aside),
     endsInYour: atEnd(words.your),
     endsInIdentity: atEnd(words.identity),
-    endsInWithin: new RegExp(
-      `(${within})(?: ?${link}){0,3}(?: ${adjective})?(?: ?${link}){0,2} ?$`,
-    ),
+    endsInWithin: new RegExp(`(${within})(?: ?${link}){0,3}(?:${adjective})?(?: ?${link}){0,2} ?$`),
     /** Removing these from the words between a point and its place leaves nothing. */
     linkWords: new RegExp(`${wholeWords(words.and)} ?(?=${within})|${link}|${PAUSE}`, 'g'),
     backLink: only(`[ -]?|,? ?(?:${words.backLinks}) ?`),

@@ -14,9 +14,9 @@ export type Mention = Term & {
 };
 
 /** The things in a dream that share their names with a chart. */
-export type Imagery = { terms: Term[]; hasDwelling: boolean };
+export type Imagery = { things: Term['value'][]; hasDwelling: boolean };
 
-export const NO_IMAGERY: Imagery = { terms: [], hasDwelling: false };
+export const NO_IMAGERY: Imagery = { things: [], hasDwelling: false };
 
 /** Enough for any phrase that leads into a term, and a bound on the work for each. */
 const CONTEXT_CHARACTERS = 80;
@@ -33,7 +33,10 @@ export const imageryOf = (dream: string): Imagery => {
   const folded = fold(dream.normalize('NFC'));
   const grammars = Object.values(GRAMMARS);
   return {
-    terms: grammars.flatMap((grammar) => findTerms(folded, grammar).map(({ term }) => term)),
+    things: grammars.flatMap((grammar) => [
+      ...findTerms(folded, grammar).map(({ term }) => term.value),
+      ...grammar.pictures.filter(({ picture }) => picture.test(folded)).map(({ sign }) => sign),
+    ]),
     hasDwelling: grammars.some(({ dwelling }) => dwelling.test(folded)),
   };
 };
@@ -48,12 +51,15 @@ export const findMentions = (sentence: string, grammar: Grammar, imagery: Imager
     const after = folded.slice(end, all[at + 1]?.start).slice(0, CONTEXT_CHARACTERS);
     const owned = grammar.endsInYour.test(before);
     const capital = start > firstLetter && /\p{Lu}/u.test(sentence.charAt(start));
-    const dreamt = imagery.terms.some(({ value }) => value === term.value);
+    const dreamt = imagery.things.includes(term.value);
     const common = grammar.everyday.test(name) && !capital;
+    const isSpeltOut = !/[\d宫宮]|\b[ivx]+\b/.test(name);
+    // Anyone may have a first or a second home.
+    const mayBeDwelling = imagery.hasDwelling || term.value === 1 || term.value === 2;
     const everyday = {
       point: common && !owned,
       sign: common,
-      house: dreamt || (imagery.hasDwelling && !owned && !/[\d宫宮]|\b[ivx]+\b/.test(name)),
+      house: dreamt || (isSpeltOut && !owned && mayBeDwelling),
     }[term.kind];
     const weak = grammar.weakAngle.test(name) && !(owned && capital);
     return { ...term, before, after, owned, everyday, weak };

@@ -20,6 +20,12 @@ const isLinked = ({ before, everyday, owned }: Mention, grammar: Grammar) => {
 const startsClause = ({ before, after }: Mention, grammar: Grammar) =>
   /[,，]/.test(before) && !grammar.endsInWithin.test(before) && /^ ?\p{L}/u.test(after);
 
+/** In "your Moon, with Venus, sits in Leo" the nearer point is not the subject. */
+const closesInsert = (mentions: Mention[], at: number) =>
+  mentions[at - 1]?.kind === 'point' &&
+  mentions[at]?.before.startsWith(',') &&
+  mentions[at].after.startsWith(',');
+
 /** The points listed up to `at`: "Sun, Mercury and Venus". */
 const listEndingAt = (mentions: Mention[], at: number, grammar: Grammar): PointMention[] => {
   const point = mentions[at];
@@ -35,7 +41,9 @@ const tiesToEarlier = (mentions: Mention[], place: PlaceMention, grammar: Gramma
   if (!previous || previous.kind === place.kind || !isLinked(place, grammar)) return [];
   const first = previous.kind === 'point' ? place : previous;
   if (!isLinked(first, grammar) || startsClause(first, grammar)) return [];
-  const list = listEndingAt(mentions, mentions.indexOf(first) - 1, grammar);
+  const pointAt = mentions.indexOf(first) - 1;
+  if (closesInsert(mentions, pointAt)) return [];
+  const list = listEndingAt(mentions, pointAt, grammar);
   const respectively = next?.kind === place.kind && grammar.listLink.test(place.after);
   if (respectively && list.length > 1) return [{ points: list, place }];
   const subjects = grammar.plural.test(first.before) ? list : list.slice(-1);
@@ -55,7 +63,7 @@ const tiesToLater = (mentions: Mention[], place: PlaceMention, grammar: Grammar)
 /** "The moon in the aquarium" retells a dream, and "your Moon, a lion" is a figure of speech. */
 const isImagery = ({ points, place }: Tie, grammar: Grammar, imagery: Imagery) => {
   if (!place.everyday) return false;
-  const dreamt = place.kind === 'house' || imagery.terms.some(({ value }) => value === place.value);
+  const dreamt = imagery.things.includes(place.value);
   const placed = place.before === '' || grammar.endsInWithin.test(place.before);
   return !placed || (dreamt && points.every(({ everyday, weak }) => everyday || weak));
 };

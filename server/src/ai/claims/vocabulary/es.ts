@@ -44,6 +44,7 @@ export const es: Vocabulary = {
       `casa (?:numero )?(?:${house}|${ROMAN[at]}|${CARDINALS[at]}|${ORDINALS[at]})`,
   ),
   everyday: 'sol|luna|mercurio|cancer|leo|libra|escorpion|acuario',
+  pictures: { taurus: 'toros?', gemini: 'gemel[oa]s', leo: 'leon(?:es)?', pisces: 'pez|peces' },
   weakAngles: 'ascendente',
   dwellings: 'casas?|casitas?|hogar(?:es)?|edificios?',
   your: 'tus?|su',

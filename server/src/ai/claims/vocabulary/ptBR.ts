@@ -44,10 +44,11 @@ export const ptBR: Vocabulary = {
       `casa (?:numero )?(?:${house}|${ROMAN[at]}|${CARDINALS[at]})`,
   ),
   everyday: 'sol|lua|mercurio|touro|gemeos|cancer|leao|virgem|libra|escorpiao|aquario|peixes',
+  pictures: { libra: 'balancas?', pisces: 'peixe' },
   weakAngles: 'ascendente|meio do ceu',
   dwellings: 'casas?|casinhas?|lar(?:es)?|predios?',
   your: '[st]eu|[st]ua',
-  within: 'em|n[oa]|ocupa(?:ndo)?|habita',
+  within: 'em|na|no(?= [a-z])|ocupa(?:ndo)?|habita',
   links:
     'e(?= $)|esta|se|encontra|fica|cai|reside|(?:situad|localizad|posicionad|retrograd)[oa]|' +
     'natal|signo|de|a|[st]eu|[st]ua|que|tambem|mapa|[a-z]+mente',

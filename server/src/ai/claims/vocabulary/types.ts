@@ -11,6 +11,8 @@ export type Vocabulary = {
   houses: string[];
   /** Names of points and signs that are also things one can dream of: a moon, a lion, fish. */
   everyday: string;
+  /** What a sign depicts, where that has another name than the sign. */
+  pictures: Partial<Record<Sign, string>>;
   /** Names of the angles that are none until a sign or a possessive stands by: rising water. */
   weakAngles: string;
   /** Houses that people live in. */

@@ -43,6 +43,7 @@ export const zh: Vocabulary = {
       `(?:${HOUSE_NAMES[at]})宫`,
   ),
   everyday: '太阳|月亮|月球|火星|白羊|金牛|双子|巨蟹|狮子|处女|天秤|天平|射手|人马|水瓶|宝瓶|双鱼',
+  pictures: { gemini: '双胞胎', scorpio: '蝎子', pisces: '鱼' },
   weakAngles: '上升|天顶|中天',
   dwellings: '房|屋|楼',
   your: '[你您]的?|本命|星盘[中里]的',

@@ -1,0 +1,44 @@
+import { parseArgs } from 'node:util';
+
+import { createAiClient } from '../../../server/src/ai/client';
+import { loadFilter } from '../../../server/src/privacy';
+import { readStackConfig } from '../../stack/config';
+import { fromRoot } from '../../stack/paths';
+import { startLocalAi } from '../localModel';
+import { startStandInAi } from '../standIn';
+import { describeTrial, summarize } from './report';
+import { EVAL_CASES, runTrial, type Trial } from './trial';
+
+const { positionals: locales } = parseArgs({ allowPositionals: true });
+const cases = EVAL_CASES.filter(({ locale }) => locales.length === 0 || locales.includes(locale));
+
+const config = readStackConfig(process.env, fromRoot('.data'));
+const { AI_BASE_URL = '', AI_MODEL = 'default', AI_API_KEY, AI_REASONING_EFFORT } = config.env;
+const { baseUrl, model, stop } = await {
+  own: () => ({ baseUrl: AI_BASE_URL, model: AI_MODEL, stop: undefined }),
+  local: () => startLocalAi(config),
+  'stand-in': startStandInAi,
+}[config.ai]();
+const ai = createAiClient({
+  baseUrl,
+  model,
+  apiKey: AI_API_KEY,
+  reasoningEffort: AI_REASONING_EFFORT,
+});
+
+await loadFilter();
+const trials: Trial[] = [];
+for (const dream of cases) {
+  console.log(`\n${trials.length + 1}/${cases.length} ${dream.text}`);
+  const trial = await runTrial(ai, dream);
+  console.log(describeTrial(trial));
+  trials.push(trial);
+}
+await stop?.();
+
+console.log(`\nModel: ${model}`);
+console.table(summarize(trials));
+if (config.ai === 'stand-in') console.log('For a real model, set DEV_AI=local or AI_BASE_URL.');
+console.log(`\nModel: ${model}`);
+console.table(summarize(trials));
+if (config.ai === 'stand-in') console.log('For a real model, set DEV_AI=local or AI_BASE_URL.');

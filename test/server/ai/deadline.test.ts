@@ -1,0 +1,36 @@
+import { expect, it } from 'vitest';
+
+import { generate } from '../../../server/src/ai/generate';
+import { commissionChapter } from '../../../server/src/books/chapter';
+import { timedChart } from '../../support/aiCharts';
+import { serverWithAi } from '../../support/aiServer';
+import { sampleDream } from '../../support/clients';
+import { silence } from '../../support/scriptedAi';
+
+const { ai, server } = await serverWithAi({ AI_TIMEOUT_SECONDS: '0.3' });
+
+it.each([
+  ['/dreams', sampleDream()],
+  ['/books/chapter', { index: 1 }],
+])('%s gives 504 when the AI stays silent, and spends nothing', async (path, request) => {
+  ai.play(silence);
+  const person = await server.premium({ profile: true });
+  const { body } = await person.post(path, request).expect(504);
+  expect(body).toMatchObject({ status: 'failed', error: { code: 'ai_timeout' } });
+  expect((await person.get('/me')).body).toMatchObject({ lastDreamAt: null, chapter1Count: 0 });
+  await person.post(path, request).expect(504);
+});
+
+it('holds both tries to one deadline', async () => {
+  const signals: AbortSignal[] = [];
+  const complete = async (_: unknown, signal: AbortSignal) => ({
+    text: `${signals.push(signal)}`,
+    cutOff: false,
+  });
+  const parts = { ...server.parts, ai: { complete }, settings: { aiTimeoutMs: 60_000 } };
+  await expect(generate(parts, commissionChapter('mind', 'en', timedChart))).rejects.toMatchObject({
+    code: 'ai_failed',
+  });
+  expect(signals).toHaveLength(2);
+  expect(signals[1]).toBe(signals[0]);
+});

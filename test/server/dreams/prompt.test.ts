@@ -1,0 +1,34 @@
+import { DREAM_MAX_CHARACTERS, LOCALES, type Locale } from '@sonaluna/domain';
+import { expect, it } from 'vitest';
+
+import { EVAL_DREAMS } from '../../../dev/ai/eval/dreams';
+import { estimateTokens } from '../../../server/src/ai/briefing';
+import { toMessages } from '../../../server/src/ai/prompt';
+import { dreamPrompt } from '../../../server/src/dreams/prompt';
+import { timedChart } from '../../support/aiCharts';
+
+const OLLAMA_TOKENS = 4096;
+
+const promptFor = (locale: Locale, characters: number) => {
+  const dream = ''.padEnd(characters, EVAL_DREAMS[locale][0].text);
+  return dreamPrompt({ dream, feeling: 'sadness', locale }, timedChart);
+};
+
+it.each(LOCALES)("fits the longest dream in %s, whole, into Ollama's default context", (locale) => {
+  const prompt = promptFor(locale, DREAM_MAX_CHARACTERS);
+  const text = toMessages(prompt)
+    .map(({ content }) => content)
+    .join('');
+  expect(estimateTokens(text)).toBeLessThan(OLLAMA_TOKENS);
+  expect(prompt.material).toHaveProperty('dream.length', DREAM_MAX_CHARACTERS);
+  expect(prompt.material.placements).toHaveLength(10);
+});
+
+it('explains the Moon and the bodies that bear on the feeling, as far as the dream leaves room', () => {
+  const explained = (characters: number) =>
+    promptFor('zh', characters).material.placements.flatMap(({ body, meaning }) =>
+      meaning ? body : [],
+    );
+  expect(explained(400)).toEqual(['moon', 'saturn', 'venus', 'neptune', 'sun']);
+  expect(explained(DREAM_MAX_CHARACTERS)).toEqual(['moon']);
+});
