@@ -4,20 +4,13 @@ import { DAY_MS, type BirthProfile, type User } from '@sonaluna/domain';
 import request from 'supertest';
 
 import { codeIn, type Mail } from '../../dev/inbox';
+import { SAMPLE_PROFILE } from '../../dev/sampleProfile';
 import { SIGNATURE_HEADER, signWebhook } from '../../server/src/billing/signature';
 import { TEST_ENV } from './settings';
 
 export const sampleProfile = (changes: Partial<BirthProfile> = {}): BirthProfile => ({
+  ...SAMPLE_PROFILE,
   id: randomUUID(),
-  birthDate: '1990-05-14',
-  birthTime: '09:30',
-  timeUnknown: false,
-  placeName: 'London, England, United Kingdom',
-  lat: 51.5085,
-  lon: -0.1257,
-  tz: 'Europe/London',
-  houseSystem: 'placidus',
-  termsAcceptedAt: '2027-01-01T00:00:00.000Z',
   ...changes,
 });
 
@@ -31,11 +24,18 @@ export const freshEmail = () => `${randomUUID()}@example.com`;
 
 export const anotherCode = (code: string) => (code === '000000' ? '000001' : '000000');
 
+/** `address` is sent as X-Forwarded-For. */
+type Phone = { deviceId?: string; token?: string; address?: string };
+
 /** Calls the API as one phone. Each method gives a supertest request. */
-export const apiClient = (url: string, { deviceId = randomUUID() as string, token = '' } = {}) => {
+export const apiClient = (
+  url: string,
+  { deviceId = randomUUID(), token = '', address }: Phone = {},
+) => {
   const headers = {
     ...(deviceId && { 'X-Device-Id': deviceId }),
     ...(token && { Authorization: `Bearer ${token}` }),
+    ...(address && { 'X-Forwarded-For': address }),
   };
   return {
     deviceId,
@@ -51,7 +51,7 @@ export const apiClient = (url: string, { deviceId = randomUUID() as string, toke
 export type ApiClient = ReturnType<typeof apiClient>;
 
 /** `profile` is posted to /chart first; `true` stands for the sample one. */
-type PersonOptions = { email?: string; deviceId?: string; profile?: BirthProfile | true };
+type PersonOptions = Omit<Phone, 'token'> & { email?: string; profile?: BirthProfile | true };
 
 /** Makes guests and accounts through the API alone. `mailTo` lists mail newest first. */
 export const clientsFor = (
@@ -75,8 +75,8 @@ export const clientsFor = (
       .set(SIGNATURE_HEADER, signature);
   };
 
-  const guest = async ({ deviceId, profile }: PersonOptions = {}) => {
-    const client = apiClient(url, { deviceId });
+  const guest = async ({ profile, ...phone }: PersonOptions = {}) => {
+    const client = apiClient(url, phone);
     if (profile)
       await client.post('/chart', profile === true ? sampleProfile() : profile).expect(200);
     return client;

@@ -7,7 +7,7 @@ import { startServerProcess, type ServerProcess } from './serverProcess';
 import { TEST_ENV } from './settings';
 
 /** Real PostgreSQL, an inbox and the stand-in AI, shared by the processes that `addServer` starts. */
-export const startCluster = async () => {
+export const startCluster = async (nodeArguments?: string[]) => {
   /** Replace `beforeAnswer` to count, delay or hold the AI's answers. */
   const ai = { beforeAnswer: (): unknown => undefined };
   const postgres = await startPostgres();
@@ -25,7 +25,7 @@ export const startCluster = async () => {
 
   const servers: ServerProcess[] = [];
   const addServer = async (changes: Environment = {}) => {
-    const server = await startServerProcess({ ...env, ...changes });
+    const server = await startServerProcess({ ...env, ...changes }, nodeArguments);
     servers.push(server);
     return server;
   };

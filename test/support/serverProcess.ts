@@ -1,18 +1,18 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 
+import { fromRoot } from '../../dev/stack/paths';
 import type { Environment } from '../../server/src/settings';
 import { waitForLine } from './processOutput';
 
-const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+const FROM_SOURCE = ['--import', 'tsx', 'server/src/main.ts'];
 
 /** The production entry, with no settings but these. */
-export const spawnServer = (env: Environment) =>
-  spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], { cwd: ROOT, env });
+export const spawnServer = (env: Environment, nodeArguments = FROM_SOURCE) =>
+  spawn(process.execPath, nodeArguments, { cwd: fromRoot(), env });
 
-export const startServerProcess = async (env: Environment) => {
-  const child = spawnServer(env);
+export const startServerProcess = async (env: Environment, nodeArguments?: string[]) => {
+  const child = spawnServer(env, nodeArguments);
   child.stderr.pipe(process.stderr);
   const exited = once(child, 'exit');
   const { host, port, migrations } = JSON.parse(await waitForLine(child.stdout, /"listening"/)) as {
