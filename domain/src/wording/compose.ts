@@ -1,9 +1,17 @@
-import { cyclic } from '../zodiac';
+import { cyclic, type AspectType } from '../zodiac';
 import { bodyPair } from './bodyPairs';
 import { dayNumber } from './dates';
 import { composeDayWords } from './dayWords';
-import type { Language } from './language';
+import type { AspectTone, Language } from './language';
 import type { Wording } from './types';
+
+const ASPECT_TONES: Record<AspectType, AspectTone> = {
+  conjunction: 'joined',
+  sextile: 'soft',
+  square: 'hard',
+  trine: 'soft',
+  opposition: 'hard',
+};
 
 // No two returns fall in one span of this length, so each gets the next span's prompt.
 const FEWEST_DAYS_BETWEEN_RETURNS = 27;
@@ -35,7 +43,7 @@ export const composeWording = (language: Language): Wording => {
 
     aspectTitle: grammar.aspectTitle,
     aspectToTitle: grammar.aspectToTitle,
-    aspectSummary: ({ a, b }) => pairs[bodyPair(a, b)].summary,
+    aspectSummary: ({ a, b, type }) => pairs[bodyPair(a, b)].summary[ASPECT_TONES[type]],
     aspectText: ({ a, b, type }) => sentences(pairs[bodyPair(a, b)].text, aspects[type].inChart),
 
     transitTitle: grammar.transitTitle,

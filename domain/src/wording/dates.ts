@@ -1,4 +1,5 @@
 import type { IsoDate } from '../chart';
+import { DAY_MS } from '../limits';
 import { cyclic } from '../zodiac';
 
 const WEEKDAYS = [
@@ -11,8 +12,6 @@ const WEEKDAYS = [
   'saturday',
 ] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
-
-const DAY_MS = 86_400_000;
 
 // A bare date parses as UTC midnight, so the device's zone plays no part in either.
 export const dayNumber = (date: IsoDate): number => Date.parse(date) / DAY_MS;

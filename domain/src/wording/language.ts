@@ -20,6 +20,8 @@ export type Grammar = {
   headline: (subject: string, verb: string, object: string) => string;
 };
 
+export type AspectTone = 'joined' | 'soft' | 'hard';
+
 type Term = { name: string; text: string };
 
 /** One language: its grammar, and one JSON file for each other member. */
@@ -35,8 +37,8 @@ export type Language = {
     AspectType,
     { name: string; inChart: string; inTransit: string; headlineVerb: string }
   >;
-  /** True of any aspect between the two; `aspects` adds the tone. */
-  pairs: Record<BodyPair, { summary: string; text: string }>;
+  /** The text is true of any aspect between the two, and `aspects` adds the tone. */
+  pairs: Record<BodyPair, { summary: Record<AspectTone, string>; text: string }>;
   /** Every subject is singular, and every object fits every `headlineVerb`. */
   transitRoles: Record<Body, { headlineSubject: string; headlineObject: string; pace: string }>;
   /** By transiting body, then by natal body. True of any aspect. */

@@ -4,11 +4,11 @@ import aspects from './aspects.json';
 import points from './points.json';
 import signs from './signs.json';
 
-type Preposition = 'com' | 'a' | 'de';
+type Preposition = 'com' | 'a';
 
 // Each preposition is given together with the article that follows it.
-const MASCULINE = { the: 'O', your: 'seu', com: 'com o', a: 'ao', de: 'do' };
-const FEMININE = { the: 'A', your: 'sua', com: 'com a', a: 'à', de: 'da' };
+const MASCULINE = { opening: 'O', inside: 'o', your: 'seu', com: 'com o', a: 'ao' };
+const FEMININE = { opening: 'A', inside: 'a', your: 'sua', com: 'com a', a: 'à' };
 
 const ASPECT_FORMS: Record<AspectType, { article: 'um' | 'uma'; preposition: Preposition }> = {
   conjunction: { article: 'uma', preposition: 'com' },
@@ -26,8 +26,8 @@ const agreeing = (body: Body) => (body === 'moon' || body === 'venus' ? FEMININE
 
 const takesArticle = (body: Body) => body === 'sun' || body === 'moon';
 
-const asSubject = (body: Body) =>
-  takesArticle(body) ? `${agreeing(body).the} ${name(body)}` : name(body);
+const withArticle = (place: 'opening' | 'inside', body: Body) =>
+  takesArticle(body) ? `${agreeing(body)[place]} ${name(body)}` : name(body);
 
 const after = (preposition: Preposition, body: Body) =>
   `${takesArticle(body) ? agreeing(body)[preposition] : preposition} ${name(body)}`;
@@ -48,8 +48,12 @@ export const grammar: Grammar = {
     `${aspects[type].name} ${after(ASPECT_FORMS[type].preposition, other)}`,
   transitTitle: ({ transiting, natal, type }) =>
     `${name(transiting)} em ${aspectNoun(type)} ${yoursAfter(ASPECT_FORMS[type].preposition, natal)}`,
-  transitSentence: ({ transiting, natal, type }) =>
-    `${asSubject(transiting)} forma ${ASPECT_FORMS[type].article} ${aspectNoun(type)} com a ` +
-    `posição ${transiting === natal ? 'que ocupava' : after('de', natal)} no seu nascimento.`,
+  transitSentence: ({ transiting, natal, type }) => {
+    const whoHeld = transiting === natal ? 'ocupava' : `${withArticle('inside', natal)} ocupava`;
+    return (
+      `${withArticle('opening', transiting)} forma ${ASPECT_FORMS[type].article} ` +
+      `${aspectNoun(type)} com o lugar que ${whoHeld} quando você nasceu.`
+    );
+  },
   headline: (subject, verb, object) => `${subject} ${verb} ${object}`,
 };
