@@ -13,6 +13,9 @@ const DAMAGED = { state: 'damaged', value: null } as const;
 
 export const byteLength = (text: string): number => new TextEncoder().encode(text).length;
 
+export const isTooLarge = (data: object): boolean =>
+  byteLength(JSON.stringify(data)) > RECORD_MAX_BYTES;
+
 /** Turns records into `{ "format": 1, "data": … }` and back, from this format or any earlier. */
 export class RecordFormat {
   readonly version: number;
@@ -24,9 +27,8 @@ export class RecordFormat {
   /** Refuses what could not be read back, so that a confirmed save always opens. */
   encode<K extends RecordKind>(kind: K, data: Records[K]): string {
     if (!RECORD_CHECKS[kind](data)) throw new StorageError('unwritable', `Invalid ${kind}`);
-    const raw = JSON.stringify({ format: this.version, data });
-    if (byteLength(raw) > RECORD_MAX_BYTES) throw new StorageError('tooLarge');
-    return raw;
+    if (isTooLarge(data)) throw new StorageError('tooLarge');
+    return JSON.stringify({ format: this.version, data });
   }
 
   decode<K extends RecordKind>(kind: K, raw: string): Decoded<Records[K]> {

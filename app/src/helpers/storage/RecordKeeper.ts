@@ -5,6 +5,8 @@ import { idOf, keyFor, type KeyKind } from './keys';
 import type { RecordFormat } from './RecordFormat';
 import { StorageError } from './StorageError';
 
+type ById<K extends RecordKind> = [id: string, value: Records[K]][];
+
 /** Typed records on a Disk. Calls run in the order made, and none replaces a value unseen. */
 export class RecordKeeper {
   private lastTurn: Promise<unknown> = Promise.resolve();
@@ -46,18 +48,18 @@ export class RecordKeeper {
     return this.newer.has(keyFor(kind, id));
   }
 
-  readAll<K extends RecordKind>(kind: K): Promise<Records[K][]> {
+  readAll<K extends RecordKind>(kind: K): Promise<ById<K>> {
     return this.inTurn(async () => {
-      const values: Records[K][] = [];
+      const values: ById<K> = [];
       for (const entry of await this.disk.entries([kind])) {
         const value = await this.open(kind, entry);
-        if (value) values.push(value);
+        if (value) values.push([idOf(entry[0]), value]);
       }
       return values;
     });
   }
 
-  async writeAll<K extends RecordKind>(kind: K, byId: [string, Records[K]][]): Promise<void> {
+  async writeAll<K extends RecordKind>(kind: K, byId: ById<K>): Promise<void> {
     const entries = byId.map(([id, value]): Entry => [
       keyFor(kind, id),
       this.format.encode(kind, value),

@@ -1,7 +1,7 @@
 import { BACKUP_MAX_BYTES, type Book } from '@sonaluna/domain';
-import moment from 'moment';
 
-import type { RecordFormat } from '../../helpers/storage';
+import { isTooLarge, type RecordFormat } from '../../helpers/storage';
+import { deviceDate } from '../../helpers/utils/dates';
 import type {
   DreamDraft,
   RecordKind,
@@ -41,7 +41,7 @@ export const toBackupFile = (
   format: RecordFormat,
   now: Date,
 ): TextFile => ({
-  name: `${APP}-backup-${moment(now).format('YYYY-MM-DD')}.json`,
+  name: `${APP}-backup-${deviceDate(now.getTime())}.json`,
   mimeType: 'application/json',
   text: JSON.stringify(
     { app: APP, format: format.version, exportedAt: now.toISOString(), ...backup, setAside },
@@ -83,8 +83,9 @@ export const openBackupFile = async (
   const open = <K extends RecordKind>(kind: K, data: unknown) => {
     if (data === null || data === undefined) return null;
     const { value } = format.upgrade(kind, version, data);
-    if (!value) damaged += 1;
-    return value;
+    if (value && !isTooLarge(value)) return value;
+    damaged += 1;
+    return null;
   };
   const backup: Backup = {
     profile: open('profile', json.profile),

@@ -1,7 +1,17 @@
 import type { IsoDate } from '@sonaluna/domain';
 
 import type { StoredNote } from '../../types/storage';
-import { holdsText, joinTexts, withText, writtenText } from '../../helpers/utils/noteText';
+import {
+  excessOf,
+  holdsText,
+  joinTexts,
+  withText,
+  writtenText,
+} from '../../helpers/utils/noteText';
+
+// A file may have been edited by hand.
+const withinLimit = (note: StoredNote) =>
+  excessOf(note.text) > 0 ? withText({ ...note, text: '' }, writtenText(note)) : note;
 
 /** The notes to write, and how many of them join two different texts of one date. */
 export const mergeNotes = (held: StoredNote[], incoming: StoredNote[]) => {
@@ -16,7 +26,7 @@ export const mergeNotes = (held: StoredNote[], incoming: StoredNote[]) => {
     const theirText = writtenText(theirs);
     if (!theirText.trim() || holdsText(ourText, theirText)) continue;
     if (!ours || holdsText(theirText, ourText)) {
-      changed.set(date, theirs);
+      changed.set(date, withinLimit(theirs));
     } else {
       changed.set(date, withText(ours, joinTexts(ourText, theirText)));
       joined.add(date);

@@ -1,5 +1,6 @@
-import { LIBRARY_MAX_BOOKS, type Book, type BirthDetails } from '@sonaluna/domain';
+import { LIBRARY_MAX_BOOKS, type Book } from '@sonaluna/domain';
 
+import { isSameBirth } from '../../helpers/utils/sameBirth';
 import type { Backup, OpenedBackup } from './backupFile';
 import { mergeNotes } from './mergeNotes';
 
@@ -16,11 +17,6 @@ export type RestorePlan = {
   booksWithoutRoom: number;
   damaged: number;
 };
-
-const BIRTH_FIELDS = ['birthDate', 'birthTime', 'lat', 'lon', 'tz', 'utcOffsetMinutes'] as const;
-
-const isSameBirth = (a: BirthDetails, b: BirthDetails) =>
-  BIRTH_FIELDS.every((field) => a[field] === b[field]);
 
 const mergeBooks = (held: Book[], incoming: Book[]) => {
   const missing = new Map(incoming.map((book) => [book.id, book]));

@@ -69,7 +69,8 @@ export class DataStore {
 
   async restore({ backup }: RestoreOffer): Promise<void> {
     // An edit that is still unsaved would later overwrite the text joined to it.
-    if (!(await this.parts.notes.flush())) throw new StorageError('unwritable');
+    const failure = await this.parts.notes.flush();
+    if (failure) throw new StorageError(failure);
     await this.backups.restore(backup).finally(this.parts.reload);
   }
 

@@ -38,7 +38,7 @@ export class LazyValue<T> {
   }
 
   update(change: (value: T) => T): void {
-    this.value = change(this.value);
+    if (this.status !== 'unopened') this.value = change(this.value);
   }
 
   private async fetch(): Promise<void> {

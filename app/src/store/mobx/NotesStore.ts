@@ -1,6 +1,7 @@
 import type { IsoDate } from '@sonaluna/domain';
 import { action, makeObservable, observable, runInAction } from 'mobx';
 
+import type { StorageFailure } from '../../helpers/storage';
 import { foldText, searchTerms } from '../../helpers/utils/noteSearch';
 import { writtenText } from '../../helpers/utils/noteText';
 import type { StorageService } from '../../services/storage/StorageService';
@@ -83,10 +84,11 @@ export class NotesStore {
     return isRemoved;
   }
 
-  /** Saves every edit now, and tells whether all are in storage. */
-  async flush(): Promise<boolean> {
-    const results = await Promise.all([...this.days.values()].map((day) => day.save()));
-    return results.every(Boolean);
+  /** Saves every edit now. Gives the cause if one could not be saved. */
+  async flush(): Promise<StorageFailure | null> {
+    const days = [...this.days.values()];
+    await Promise.all(days.map((day) => day.save()));
+    return days.find((day) => day.failure)?.failure ?? null;
   }
 
   async leave(date: IsoDate): Promise<void> {

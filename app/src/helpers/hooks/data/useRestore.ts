@@ -24,7 +24,11 @@ export const useRestore = () => {
     }, fail),
   );
 
-  return { step, choosing, restoring, close: () => setStep(null) };
+  const close = () => {
+    if (!restoring.isBusy) setStep(null);
+  };
+
+  return { step, choosing, restoring, close };
 };
 
 export type RestoreFlow = ReturnType<typeof useRestore>;
