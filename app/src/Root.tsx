@@ -14,6 +14,7 @@ import { useAppLifecycle } from './helpers/hooks/useAppLifecycle';
 import { useStartUp } from './helpers/hooks/useStartUp';
 import { createI18n } from './helpers/i18n';
 import { Navigation } from './navigation';
+import { StorageNotice } from './screens/data/StorageNotice';
 import type { RootStore } from './store/rootStore';
 import { StoresContext } from './store/StoresContext';
 
@@ -63,6 +64,7 @@ const CONTENT = (
   <>
     <Navigation />
     <Overlays />
+    <StorageNotice />
   </>
 );
 

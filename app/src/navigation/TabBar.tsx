@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { AppText, Icon, Touchable } from '../components';
-import { RADIUS } from '../constants/theme';
+import { RADIUS, type Tone } from '../constants/theme';
 import { SCREENS, type TabsParamList } from './types';
 
 const TABS = {
@@ -22,7 +22,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
       {state.routes.map(({ key, name }, index) => {
         const { icon, label } = TABS[name as keyof TabsParamList];
         const isActive = index === state.index;
-        const tone = isActive ? 'primary' : 'muted';
+        const tone: Tone = isActive ? 'primary' : 'muted';
         const handlePress = () => {
           // A stack inside the active tab hears this and returns to its first screen.
           navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });

@@ -66,6 +66,7 @@ export class RootStore {
         profileId: this.profile.id,
       }),
       onTokenRejected: () => this.account.expire(),
+      onAccessRefused: () => this.account.refresh(),
       onProfileMissing: () => this.profile.upload(),
     });
     const dreams = new DreamService(api);
@@ -111,7 +112,6 @@ export class RootStore {
     });
     this.book = new BookStore(this.keep(storage.bookDraft), {
       books: new BookService(api),
-      account,
       profile,
       settings,
     });

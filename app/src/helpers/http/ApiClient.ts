@@ -11,6 +11,8 @@ export const GENERATION_TIMEOUT_MS = AI_TIMEOUT_MS + TRAVEL_MS;
 export type Identity = {
   current: () => { deviceId: string; token: string | null; profileId: string | undefined };
   onTokenRejected: () => Promise<void>;
+  /** The server knows something of the account that the phone may not. */
+  onAccessRefused: () => Promise<void>;
   onProfileMissing: () => Promise<void>;
 };
 
@@ -30,6 +32,8 @@ export class ApiClient {
     try {
       return await this.sendInSession(request);
     } catch (error) {
+      if (isFailure(error, 'premium_required', 'email_unverified'))
+        await this.identity.onAccessRefused();
       if (!isFailure(error, 'profile_missing')) throw error;
       await this.identity.onProfileMissing();
       return this.sendInSession(request);

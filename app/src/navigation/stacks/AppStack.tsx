@@ -43,10 +43,11 @@ const STAGES = {
 export const AppStack = observer(() => {
   const { settings, profile } = useStores();
   const stageAfterTerms = profile.current ? 'home' : 'birth';
+  const stage = settings.termsAcceptedAt ? stageAfterTerms : 'welcome';
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {STAGES[settings.termsAcceptedAt ? stageAfterTerms : 'welcome']}
+      {STAGES[stage]}
       <Stack.Screen name={SCREENS.Legal} component={LegalScreen} />
     </Stack.Navigator>
   );

@@ -23,7 +23,7 @@ export const LegalScreen = ({ route }: RouteProps<'Legal'>) => {
               key={link}
               role="link"
               icon="external-link"
-              label={link.replace('https://', '')}
+              label={link}
               onPress={() => Linking.openURL(link)}
             />
           ))}

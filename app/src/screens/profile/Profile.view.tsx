@@ -56,7 +56,7 @@ export const ProfileView = ({
         {user && (
           <ListRow
             icon="log-out"
-            title={t('profile.signOut.action')}
+            title={t('profile.leave')}
             onPress={() => onAskParting('signOut')}
           />
         )}

@@ -3,14 +3,12 @@ import { action, makeObservable, observableRef } from 'mobx';
 import uuid from 'react-native-uuid';
 
 import type { BookService } from '../../services/books/BookService';
-import { isAccessRefusal, type AccountStore } from './AccountStore';
 import type { KeptValue } from './KeptValue';
 import type { ProfileStore } from './ProfileStore';
 import type { SettingsStore } from './SettingsStore';
 
 type BookParts = {
   books: BookService;
-  account: AccountStore;
   profile: ProfileStore;
   settings: SettingsStore;
 };
@@ -60,7 +58,6 @@ export class BookStore {
     try {
       for (let [index] = this.queue; index; [index] = this.queue) await this.writeNext(index);
     } catch (failure) {
-      if (isAccessRefusal(failure)) await this.parts.account.refresh();
       this.show([], failure);
     } finally {
       this.isRunning = false;

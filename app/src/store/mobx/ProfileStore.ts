@@ -4,10 +4,10 @@ import {
   type BirthProfile,
   type HouseSystem,
 } from '@sonaluna/domain';
-import { compareStructural } from 'mobx';
 import uuid from 'react-native-uuid';
 
 import { RequestFailure } from '../../helpers/http';
+import { isSameBirth } from '../../helpers/utils/sameBirth';
 import type { ChartService } from '../../services/chart/ChartService';
 import type { StoredProfile } from '../../types/storage';
 import type { KeptValue } from './KeptValue';
@@ -55,9 +55,8 @@ export class ProfileStore {
     return record && record.profileId === this.id ? record : null;
   }
 
-  /** The same town under its name in another language is the same birth. */
   isSameBirth(birth: BirthDetails): boolean {
-    return compareStructural({ ...this.birth, placeName: birth.placeName }, detailsOf(birth));
+    return this.birth !== null && isSameBirth(this.birth, detailsOf(birth));
   }
 
   searchPlaces(query: string) {

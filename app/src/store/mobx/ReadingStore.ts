@@ -115,7 +115,7 @@ export class ReadingStore {
 
   /** Only the server's own verdict ends a request; after anything else a reading may be waiting. */
   private async settle(pending: StoredDreamRequest, failure: unknown): Promise<void> {
-    const { request, cooldown, account } = this.parts;
+    const { request, cooldown } = this.parts;
     if (
       !isFailure(
         failure,
@@ -131,7 +131,6 @@ export class ReadingStore {
     await request.set({ ...pending, status: 'failed' });
     if (failure.code === 'dream_cooldown')
       await cooldown.start(failure.details.retryAfterSeconds ?? 0);
-    if (failure.code === 'premium_required') await account.refresh();
   }
 
   // Signing out, clearing the data and editing the birth details each withdraw a request.
