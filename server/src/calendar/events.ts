@@ -35,10 +35,11 @@ export const calendarEvents = (birth: BirthDetails, query: CalendarQuery): Calen
     return {
       kind: 'highlight',
       label: wording.transitTitle(transit),
-      ...dated(pass.time),
-      ...transit,
+      date: dateAt(pass.time, zone),
+      utc: toInstant(pass.time),
       weight: weightOf(transit),
       window: { from: toInstant(stay.start), to: toInstant(stay.end) },
+      ...transit,
     };
   });
 

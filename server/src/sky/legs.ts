@@ -4,30 +4,38 @@ import type { Motion } from './ephemeris';
 import { findRoot } from './roots';
 import { toWholeSecond } from './time';
 
-/** A short stretch of a body's track, between two samples, on which it keeps one direction. */
-export type Leg = { from: Motion; to: Motion };
+/** A stretch of a body's track between two samples: `arc` degrees, all in one direction. */
+export type Leg = { from: Motion; to: Motion; arc: number };
+
+export const legBetween = (from: Motion, to: Motion): Leg => ({
+  from,
+  to,
+  arc: arcBetween(from.longitude, to.longitude),
+});
 
 export const endsInStation = ({ to }: Leg): boolean => to.speed === 0;
 
-/** The ends of the arc that the leg covers, in zodiac order. */
-export const arcOf = ({ from, to }: Leg): [number, number] =>
-  arcBetween(from.longitude, to.longitude) < 0
-    ? [to.longitude, from.longitude]
-    : [from.longitude, to.longitude];
+/** In zodiac order. Within seconds of a station the speeds can disagree with the arc. */
+export const endsOf = ({ from, to, arc }: Leg): [number, number] =>
+  arc < 0 ? [to.longitude, from.longitude] : [from.longitude, to.longitude];
 
 /** Cubic Hermite interpolation: the curve that meets both samples at their own speeds. */
-export const longitudeOn = ({ from, to }: Leg, time: number): number => {
+const arcCoveredBy = ({ from, to, arc }: Leg, time: number) => {
   const duration = to.time - from.time;
   const done = (time - from.time) / duration;
   const left = 1 - done;
-  const advance = arcBetween(from.longitude, to.longitude) * done * done * (3 - 2 * done);
   const bend = duration * done * left * (from.speed * left - to.speed * done);
-  return wrapDegrees(from.longitude + advance + bend);
+  return arc * done * done * (3 - 2 * done) + bend;
 };
+
+export const longitudeOn = (leg: Leg, time: number): number =>
+  wrapDegrees(leg.from.longitude + arcCoveredBy(leg, time));
 
 /** The second, within the leg, at which `gap` closes. */
 export const timeOfZero = ({ from, to }: Leg, gap: (time: number) => number): number =>
   toWholeSecond(findRoot(gap, from.time, to.time, SECOND_MS));
 
-export const timeAtLongitude = (leg: Leg, longitude: number): number =>
-  timeOfZero(leg, (time) => arcBetween(longitude, longitudeOn(leg, time)));
+export const timeAtLongitude = (leg: Leg, longitude: number): number => {
+  const arc = arcBetween(leg.from.longitude, longitude);
+  return timeOfZero(leg, (time) => arcCoveredBy(leg, time) - arc);
+};

@@ -1,7 +1,7 @@
 import { arcBetween, type Body } from '@sonaluna/domain';
 
 import { isOnArc } from './angles';
-import { arcOf, endsInStation, timeAtLongitude, type Leg } from './legs';
+import { endsInStation, endsOf, timeAtLongitude } from './legs';
 import { isDuring, type Span } from './time';
 import { legAt, legsDuring, trackedLongitude } from './tracks';
 
@@ -19,14 +19,16 @@ export const findPasses = <P extends Point>(
 ): Pass<P>[] => {
   const passes: Pass<P>[] = [];
   for (const leg of legsDuring(transiting, span)) {
-    const [first, last] = arcOf(leg);
+    const [first, last] = endsOf(leg);
     for (const point of points) {
-      if (isOnArc(point.longitude, first, last)) {
-        passes.push({ transiting, point, time: timeAtLongitude(leg, point.longitude), orb: 0 });
-      } else if (endsInStation(leg)) {
-        const orb = arcBetween(leg.to.longitude, point.longitude) * Math.sign(leg.from.speed);
-        if (orb > 0 && orb <= maxOrb) passes.push({ transiting, point, time: leg.to.time, orb });
-      }
+      if (!isOnArc(point.longitude, first, last)) continue;
+      passes.push({ transiting, point, time: timeAtLongitude(leg, point.longitude), orb: 0 });
+    }
+    if (!endsInStation(leg)) continue;
+    for (const point of points) {
+      const orb = arcBetween(leg.to.longitude, point.longitude) * Math.sign(leg.from.speed);
+      const isJustAhead = orb > 0 && orb <= maxOrb;
+      if (isJustAhead) passes.push({ transiting, point, time: leg.to.time, orb });
     }
   }
   return passes.filter(({ time }) => isDuring(time, span));
@@ -46,15 +48,22 @@ export const pointsInOrb = <P extends Point>(
     .map((point) => ({ transiting, point, time, orb: orbOf(point) }));
 };
 
-/** The body's unbroken stay within `maxOrb` of the point, however far either way it reaches. */
-export const stayAround = ({ transiting, point, time }: Pass<Point>, maxOrb: number): Span => {
-  const edge = (side: keyof Leg) => {
-    const gapOf = (leg: Leg) => arcBetween(point.longitude, leg[side].longitude);
-    let leg = legAt(transiting, time);
-    while (Math.abs(gapOf(leg)) <= maxOrb) {
-      leg = legAt(transiting, side === 'to' ? leg.to.time : leg.from.time - 1);
-    }
-    return timeAtLongitude(leg, point.longitude + Math.sign(gapOf(leg)) * maxOrb);
-  };
-  return { start: edge('from'), end: edge('to') };
+const edgeOfStay = (
+  { transiting, point, time }: Pass<Point>,
+  maxOrb: number,
+  side: 'from' | 'to',
+) => {
+  let leg = legAt(transiting, time);
+  let gap = arcBetween(point.longitude, leg[side].longitude);
+  while (Math.abs(gap) <= maxOrb) {
+    leg = legAt(transiting, side === 'to' ? leg.to.time : leg.from.time - 1);
+    gap = arcBetween(point.longitude, leg[side].longitude);
+  }
+  return timeAtLongitude(leg, point.longitude + Math.sign(gap) * maxOrb);
 };
+
+/** The body's unbroken stay within `maxOrb` of the point, however far either way it reaches. */
+export const stayAround = (pass: Pass<Point>, maxOrb: number): Span => ({
+  start: edgeOfStay(pass, maxOrb, 'from'),
+  end: edgeOfStay(pass, maxOrb, 'to'),
+});

@@ -2,7 +2,7 @@ import { BODIES, cyclic, DAY_MS, MINUTE_MS, type Body } from '@sonaluna/domain';
 import { LRUCache } from 'lru-cache';
 
 import { motionAt, type Motion } from './ephemeris';
-import { longitudeOn, type Leg } from './legs';
+import { legBetween, longitudeOn, type Leg } from './legs';
 import { findRoot } from './roots';
 import { toWholeSecond, type Span } from './time';
 
@@ -31,13 +31,10 @@ export const trackCache = new LRUCache<number, Leg[]>({
 });
 
 const splitAtStation = (body: Body, from: Motion, to: Motion): Leg[] => {
-  if (from.speed * to.speed >= 0) return [{ from, to }];
+  if (from.speed * to.speed >= 0) return [legBetween(from, to)];
   const time = findRoot((moment) => motionAt(body, moment).speed, from.time, to.time, MINUTE_MS);
   const station = { ...motionAt(body, toWholeSecond(time)), speed: 0 };
-  return [
-    { from, to: station },
-    { from: station, to },
-  ];
+  return [legBetween(from, station), legBetween(station, to)];
 };
 
 const sampleBlock = (body: Body, block: number): Leg[] => {

@@ -1,4 +1,4 @@
-import { ASPECT_TYPES, BODIES, DAY_MS, isSlowBody } from '@sonaluna/domain';
+import { DAY_MS, isSlowBody } from '@sonaluna/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 

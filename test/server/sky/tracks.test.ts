@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { longitudeAt } from '../../../server/src/sky/ephemeris';
-import { arcOf, endsInStation } from '../../../server/src/sky/legs';
+import { endsInStation, endsOf, legBetween } from '../../../server/src/sky/legs';
 import { legsDuring, trackCache, trackedLongitude } from '../../../server/src/sky/tracks';
 import { anyTime, ARCSECOND, degreesApart, seeded } from './cases';
 
@@ -32,7 +32,7 @@ describe('sampled tracks', () => {
   it('do not take a sliver beside a station for a whole turn of the zodiac', () => {
     const station = { time: 0, longitude: 100, speed: 0 };
     const sample = { time: 9000, longitude: 100.000000001, speed: -1e-15 };
-    expect(arcOf({ from: station, to: sample })).toEqual([100, 100.000000001]);
+    expect(endsOf(legBetween(station, sample))).toEqual([100, 100.000000001]);
   });
 
   it('are cached up to a bound, and come back the same after eviction', () => {

@@ -30,8 +30,13 @@ class HistoricalZone extends Zone {
 
   override offset(time: number) {
     const { changes, offsets } = this.history;
-    const seconds = time / SECOND_MS;
-    const era = changes.findLastIndex((change) => change <= seconds) + 1;
+    let era = 0;
+    let latest = changes.length;
+    while (era < latest) {
+      const middle = Math.floor((era + latest) / 2);
+      if ((changes[middle] ?? Infinity) * SECOND_MS <= time) era = middle + 1;
+      else latest = middle;
+    }
     return (offsets[era] ?? NaN) / 60;
   }
 
