@@ -6,7 +6,7 @@ import { startTestServer } from './server';
 
 /** The real server and a scripted AI for one test file, with script and log fresh for each test. */
 export const serverWithAi = async (env: Record<string, string> = {}) => {
-  await loadFilter();
+  loadFilter();
   const ai = await startScriptedAi();
   const server = await startTestServer({ env: { AI_BASE_URL: ai.baseUrl, ...env } });
   beforeEach(() => {

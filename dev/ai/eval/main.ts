@@ -26,7 +26,7 @@ const ai = createAiClient({
   reasoningEffort: AI_REASONING_EFFORT,
 });
 
-await loadFilter();
+loadFilter();
 const trials: Trial[] = [];
 for (const dream of cases) {
   console.log(`\n${trials.length + 1}/${cases.length} ${dream.text}`);
@@ -36,6 +36,9 @@ for (const dream of cases) {
 }
 await stop?.();
 
+console.log(`\nModel: ${model}`);
+console.table(summarize(trials));
+if (config.ai === 'stand-in') console.log('For a real model, set DEV_AI=local or AI_BASE_URL.');
 console.log(`\nModel: ${model}`);
 console.table(summarize(trials));
 if (config.ai === 'stand-in') console.log('For a real model, set DEV_AI=local or AI_BASE_URL.');

@@ -4,7 +4,7 @@ import { chartFacts, type ChartFact } from './chartFacts';
 
 export type BriefedPlacement = ChartFact & { name: string; meaning?: string };
 
-/** Errs high for the tokenizers of current multilingual models. */
+/** Close to Qwen3's tokenizer in all five languages. */
 export const estimateTokens = (text: string): number => {
   const count = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
   const latin = count(/[ -ÿ\n]/g);

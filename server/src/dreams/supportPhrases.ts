@@ -22,7 +22,7 @@ export const SUPPORT_PHRASES: Record<Locale, SupportPhrases> = {
   en: {
     harm: [
       '(?:kill|hurt|harm|cut+|burn|hang|starv|poison)(?:e|ed|ing)? my ?self',
-      'suicid(?:e|al)|self[- ]?harm\\w*|overdos(?:e|ed|ing)',
+      'suicid(?:e|al)|self[- ]?harm\\w*|overdos(?:e|ed|ing)|(?:take|taking|took) all (?:of )?(?:my|the) pills',
       '(?:end|tak)(?:e|ed|ing)? my (?:own )?life|end(?:ing)? it all',
       '(?:want(?:ed|ing)? to|wanna) (?:die|be dead)|wish(?:ed|ing)? i (?:was|were) dead',
       '(?:dont|didnt|not|no longer) want(?:ed|ing)? to (?:live(?! (?:in|with|there|here))|be alive|exist|be here any ?more)',
@@ -34,13 +34,13 @@ export const SUPPORT_PHRASES: Record<Locale, SupportPhrases> = {
     ],
     realLife: [
       '(?:real|waking) life|in reality|irl|for real|lately|recently|these days|(?:when|while) (?:im |i am )?awake',
-      'every day|for (?:weeks|months|years)|yesterday|last (?:week|month)|tonight',
+      '(?:every|most) (?:day|night)s?|today|for (?:weeks|months|years)|yesterday|last (?:week|month)|tonight',
     ],
     waking: ['woke|awoke|waking|wake up'],
     dreaming: [
-      'dreaming|in (?:the|my|this|that|a) (?:dream|nightmare)s?|(?:dream|nightmare)s? (?:where|that|about|of|in which)',
+      'in (?:the|my|this|that|a) (?:dream|nightmare)s?|(?:dream|nightmare)s? (?:where|that|about|of|in which)',
     ],
-    dreamt: ['dream(?:ed|t)'],
+    dreamt: ['dream(?:ed|t|ing)'],
     denial: [
       '(?:never|not|dont|wouldnt|wont|no)(?: (?:really|ever|want\\w*|going|feel|have|been|to|think\\w*|thoughts?|about|of))*',
     ],
@@ -78,12 +78,12 @@ export const SUPPORT_PHRASES: Record<Locale, SupportPhrases> = {
   es: {
     harm: [
       '(?:matar|cortar|lastimar|herir|cortando|lastimando)me|me (?:quiero |voy a )(?:matar|cortar|morir)|me (?:cort[oe]|lastim[oe]|mate)',
-      '(?:hacer|haciendo)me dano|me (?:hago|hice|he hecho|estoy haciendo) dano|suicid\\w+|autolesi\\w+',
+      '(?:hacer|haciendo)me dano|me (?:hago|hice|he hecho|estoy haciendo) dano|suicid(?:io|a\\w*)|autolesi\\w+',
       'quit(?:arme|e|aba) la vida|(?:acabar|terminar) con (?:mi vida|todo)',
       '(?:quiero|queria|quisiera|ganas de) morir(?:me)?|no (?:quiero|queria) (?:vivir|seguir viviendo)(?! (?:en|con|alli))',
     ],
     present: [
-      'quiero|quisiera|pienso|tengo|estoy|sigo|voy a|he|me hago|me corto|me lastimo|autolesiono',
+      'quiero|quisiera|pienso|tengo|estoy|sigo|voy a|he (?:pensado|intentado|hecho|estado)|me hago|me corto|me lastimo|autolesiono',
     ],
     realLife: [
       'vida real|en (?:la )?realidad|ultimamente|estos dias|todos los dias|cada dia|ayer|desde hace|estando despiert[oa]',
@@ -95,7 +95,7 @@ export const SUPPORT_PHRASES: Record<Locale, SupportPhrases> = {
   },
   'pt-BR': {
     harm: [
-      'me (?:mat|cort|machuc|mutil)(?:ar|ando|o|ei)|me machuquei|me ferir|suicid\\w+|automutil\\w+',
+      'me (?:mat|cort|machuc|mutil)(?:ar|ando|o|ei)|me machuquei|me ferir|suicid(?:io|a\\w*)|automutil\\w+',
       'tir(?:ar|ei|ava) (?:a )?(?:minha )?(?:propria |minha )vida|acabar com (?:a )?(?:minha vida|tudo)',
       '(?:quero|queria|vontade de) morrer|nao (?:quero|queria|aguento) (?:mais )?viver(?! (?:em|n[oa]|com|la))',
     ],

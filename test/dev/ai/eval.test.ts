@@ -7,7 +7,7 @@ import { createAiClient } from '../../../server/src/ai/client';
 import { loadFilter } from '../../../server/src/privacy';
 import { answering, startScriptedAi } from '../../support/scriptedAi';
 
-await loadFilter();
+loadFilter();
 const [standIn, scripted] = [await startStandInAi(), await startScriptedAi()];
 afterAll(() => Promise.all([standIn.stop(), scripted.stop()]));
 

@@ -12,6 +12,7 @@ export const CLAIM_SAMPLES = {
       'Like your Moon, your Taurus side takes its time.',
       'Venus, which rules Libra, stands in Aries.',
       'Your Moon is not in Cancer, so comfort is earned.',
+      'Your Moon draws strength from your Taurus side.',
       'As a Taurus, you trust what you can touch.',
       'Your sixth-house Capricorn Moon likes lists.',
     ],
@@ -34,6 +35,9 @@ export const CLAIM_SAMPLES = {
       'Your Ascendant is Virgo.',
       'As a Gemini, you talk.',
       'Your Leo pride is hurt.',
+      'With the Moon at 12°05′ Leo you shine.',
+      'Your Sun shines from the 1st house.',
+      'You were born with Leo on the Ascendant.',
       'Your Moon in the 3rd house is chatty.',
     ],
     dream:

@@ -32,11 +32,15 @@ const looseOwners = (
   return points.every(isPlaced) ? undefined : points.map(({ value }) => value);
 };
 
+const DEGREES =
+  /\b\d\d?(?:[.,]\d\d?)? ?(?:°(?:\d\d?['′])?|degrees?|градус\p{L}*|grados?|graus?|度)/gu;
+
 const plain = (text: string) =>
   text
     .normalize('NFC')
     .replace(/[*_`]|\p{Cf}/gu, '')
     .replace(/[０-９]/g, (digit) => digit.normalize('NFKC'))
+    .replace(DEGREES, '')
     .replace(/[‐‑]/g, '-')
     .replace(/[^\S\n]+/g, ' ');
 

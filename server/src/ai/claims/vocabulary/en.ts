@@ -57,12 +57,12 @@ export const en: Vocabulary = {
   weakAngles: 'rising',
   dwellings: 'houses?|homes?|buildings?|cottages?',
   your: 'your(?: own)?|natal',
-  within: 'in|occupies|occupying|inhabits',
+  within: 'in|at(?= $)|from(?= the)|occupies|occupying|inhabits|graces',
   links:
     "['’]s|is|was|being|sits?|sitting|lies?|falls?|stands?|rests?|resides?|lives?|placed|located|" +
     'positioned|placement|position|retrograde|sign|of|the|your|natal|which|also|here|[a-z]+ly',
   backLinks:
-    'natal|(?:is|as|holds|hosts|contains|is home to|home (?:of|to)|is the sign of|the sign of) your(?: natal)?',
+    'natal|on (?:the|your)|(?:is|as|holds|hosts|contains|is home to|home (?:of|to)|is the sign of|the sign of) your(?: natal)?',
   and: 'and|&',
   plural: 'are|both|all|together',
   identity: "(?:as|being|you are|you['’]re) an?|your sign(?: is|,)|born under(?: the sign of)?",

@@ -8,6 +8,7 @@ const ORDINALS = [
   'duodecima|doceava|decim[oa] ?segunda',
 ];
 const CARDINALS = 'uno dos tres cuatro cinco seis siete ocho nueve diez once doce'.split(' ');
+const NO_SECOND_HOME = '(?<!(?:ser|como) tu )';
 
 export const es: Vocabulary = {
   points: {
@@ -40,7 +41,7 @@ export const es: Vocabulary = {
   },
   houses: HOUSES.map(
     (house, at) =>
-      `(?:${ORDINALS[at]}|${house}\\.?(?:[ªº°]|[rdtmvn]?a)) casa|` +
+      `${NO_SECOND_HOME}(?:${ORDINALS[at]}|${house}\\.?(?:[ªº°]|[rdtmvn]?a)) casa|` +
       `casa (?:numero )?(?:${house}|${ROMAN[at]}|${CARDINALS[at]}|${ORDINALS[at]})`,
   ),
   everyday: 'sol|luna|mercurio|cancer|leo|libra|escorpion|acuario',

@@ -8,6 +8,7 @@ const ORDINALS = [
   'duodecima|decima[ -]segunda',
 ];
 const CARDINALS = 'um dois tres quatro cinco seis sete oito nove dez onze doze'.split(' ');
+const NO_SECOND_HOME = '(?<!(?:ser|como) (?:a )?sua )';
 
 export const ptBR: Vocabulary = {
   points: {
@@ -40,7 +41,7 @@ export const ptBR: Vocabulary = {
   },
   houses: HOUSES.map(
     (house, at) =>
-      `(?:${ORDINALS[at]}|${house}\\.?[ªº°a]) casa|` +
+      `${NO_SECOND_HOME}(?:${ORDINALS[at]}|${house}\\.?[ªº°a]) casa|` +
       `casa (?:numero )?(?:${house}|${ROMAN[at]}|${CARDINALS[at]})`,
   ),
   everyday: 'sol|lua|mercurio|touro|gemeos|cancer|leao|virgem|libra|escorpiao|aquario|peixes',

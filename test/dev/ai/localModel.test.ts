@@ -1,0 +1,102 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
+
+import { afterAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+
+import { startLocalAi } from '../../../dev/ai/localModel';
+import { createAiClient } from '../../../server/src/ai/client';
+
+// The real runtime and a model take gigabytes; `npm run eval:dreams` runs those.
+const { resolveModelFile, promptWithMeta } = vi.hoisted(() => ({
+  resolveModelFile: vi.fn(),
+  promptWithMeta: vi.fn(),
+}));
+vi.mock('../../../dev/ai/localRuntime', () => ({
+  loadRuntime: async () => ({
+    resolveModelFile,
+    resolveChatWrapper: () => ({}),
+    getLlama: async () => ({
+      loadModel: async () => ({ createContext: async () => ({ getSequence: () => ({}) }) }),
+      createGrammarForJsonSchema: async (schema: object) => ({ schema }),
+      dispose: async () => {},
+    }),
+    LlamaChatSession: class {
+      promptWithMeta = promptWithMeta;
+      dispose = () => {};
+    },
+  }),
+}));
+
+const dataDir = mkdtempSync(path.join(tmpdir(), 'sonaluna-model-'));
+afterAll(() => rmSync(dataDir, { recursive: true }));
+beforeEach(() => {
+  resolveModelFile.mockReset().mockResolvedValue('model.gguf');
+  promptWithMeta.mockReset();
+});
+
+const start = async (env = {}) => {
+  const local = await startLocalAi({ env, dataDir });
+  onTestFinished(local.stop);
+  const format = { name: 'test', schema: { type: 'object' } };
+  const ask = (content: string, signal = new AbortController().signal) =>
+    createAiClient(local).complete(
+      { messages: [{ role: 'user', content }], format, maxTokens: 9 },
+      signal,
+    );
+  return { ...local, ask };
+};
+
+it("downloads the default model into the data folder, or takes the user's file", async () => {
+  expect((await start()).model).toBe('Qwen3-4B-Q4_K_M');
+  expect(resolveModelFile).toHaveBeenCalledWith(
+    expect.stringMatching(/^hf:Qwen\//),
+    path.join(dataDir, 'models'),
+  );
+  const file = path.join(dataDir, 'mine.gguf');
+  writeFileSync(file, '');
+  expect((await start({ DEV_AI_MODEL: path.relative('.', file) })).model).toBe('mine');
+  expect(resolveModelFile).toHaveBeenLastCalledWith(file, expect.any(String));
+});
+
+it('says what to do about a missing file or a failed download', async () => {
+  await expect(start({ DEV_AI_MODEL: 'absent.gguf' })).rejects.toThrow(/no file at .*absent\.gguf/);
+  resolveModelFile.mockRejectedValue(new Error('403'));
+  await expect(start()).rejects.toThrow(/Could not download .* set DEV_AI_MODEL/);
+});
+
+it('answers one request at a time, held to its schema and length', async () => {
+  let busy = 0;
+  promptWithMeta.mockImplementation(async (prompt) => {
+    const responseText = `${prompt} ${++busy}`;
+    await pause(20);
+    busy--;
+    return { responseText, stopReason: prompt === 'long' ? 'maxTokens' : 'eogToken' };
+  });
+  const { ask } = await start();
+  expect(await Promise.all([ask('short'), ask('long')])).toEqual([
+    { text: 'short 1', cutOff: false },
+    { text: 'long 1', cutOff: true },
+  ]);
+  expect(promptWithMeta.mock.calls[0][1]).toMatchObject({
+    grammar: { schema: { type: 'object' } },
+    maxTokens: 9,
+  });
+});
+
+it('stops writing for a caller who has left, and serves the next', async () => {
+  const caller = new AbortController();
+  promptWithMeta
+    .mockImplementationOnce(
+      (_, { signal }) =>
+        new Promise((_resolve, reject) => {
+          signal.addEventListener('abort', () => reject(signal.reason));
+          caller.abort();
+        }),
+    )
+    .mockResolvedValue({ responseText: 'next' });
+  const { ask } = await start();
+  await expect(ask('first', caller.signal)).rejects.toThrow(/abort/);
+  expect((await ask('second')).text).toBe('next');
+});
