@@ -74,8 +74,8 @@ export class StorageService {
     this.bookDraft = this.records.slot('bookDraft');
     this.week = this.records.slot('week');
     this.lastExport = this.records.slot('lastExport');
-    this.notes = collection(this.records, 'note', (note) => note.date);
-    this.books = collection(this.records, 'book', (book) => book.id);
+    this.notes = collection(this.records, 'note', 'date');
+    this.books = collection(this.records, 'book', 'id');
   }
 
   /**
