@@ -3,6 +3,7 @@ import { bodyPair } from './bodyPairs';
 import { dayNumber } from './dates';
 import { composeDayWords } from './dayWords';
 import type { AspectTone, Language } from './language';
+import { transitTheme } from './transitTheme';
 import type { Wording } from './types';
 
 const ASPECT_TONES: Record<AspectType, AspectTone> = {
@@ -18,7 +19,7 @@ const FEWEST_DAYS_BETWEEN_RETURNS = 27;
 
 export const composeWording = (language: Language): Wording => {
   const { grammar, points, signs, balance, placements, houses, bodiesInHouses } = language;
-  const { aspects, pairs, transitRoles, transitThemes, transitSteps, moon } = language;
+  const { aspects, pairs, transitRoles, transitSteps, moon } = language;
   const { sentences } = grammar;
 
   return {
@@ -55,13 +56,16 @@ export const composeWording = (language: Language): Wording => {
       ),
     transitText: (transit) =>
       sentences(
-        transitThemes[transit.transiting][transit.natal].text,
+        transitTheme(language, transit).text,
         grammar.transitSentence(transit),
         aspects[transit.type].inTransit,
         transitRoles[transit.transiting].pace,
       ),
-    transitPrompt: ({ transiting, natal, type }) =>
-      sentences(transitThemes[transiting][natal].question, transitSteps[natal][type]),
+    transitPrompt: (transit) =>
+      sentences(
+        transitTheme(language, transit).question,
+        transitSteps[transit.natal][transit.type],
+      ),
     dayWords: (day) => composeDayWords(language, day),
 
     lunarReturnTitle: moon.lunarReturn.title,

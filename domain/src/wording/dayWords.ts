@@ -1,30 +1,28 @@
 import type { DaySky, TransitAspect } from '../transits';
-import { ASPECT_TYPES, BODIES, cyclic } from '../zodiac';
+import { BODIES, cyclic } from '../zodiac';
 import { dayNumber, weekdayOf } from './dates';
 import type { Language } from './language';
+import { transitTheme } from './transitTheme';
 
 const LEADING_TRANSITS = 2;
 const MAX_PROMPTS = 3;
 
 /** A transit that lasts past midnight gives its question on one day and its step on the next. */
 const promptOnDay = (language: Language, transit: TransitAspect, day: number) => {
-  const { transiting, natal, type } = transit;
+  const { natal, type } = transit;
   return cyclic(
-    [language.transitThemes[transiting][natal].question, language.transitSteps[natal][type]],
-    day + BODIES.indexOf(natal) + ASPECT_TYPES.indexOf(type),
+    [transitTheme(language, transit).question, language.transitSteps[natal][type]],
+    day + BODIES.indexOf(natal),
   );
 };
 
-const explainTransits = (
-  { grammar, aspects, transitThemes }: Language,
-  transits: TransitAspect[],
-) =>
+const explainTransits = (language: Language, transits: TransitAspect[]) =>
   transits.map((transit, index) => {
     const isNewTerm = transits.findIndex(({ type }) => type === transit.type) === index;
-    return grammar.sentences(
-      transitThemes[transit.transiting][transit.natal].text,
-      grammar.transitSentence(transit),
-      ...(isNewTerm ? [aspects[transit.type].inTransit] : []),
+    return language.grammar.sentences(
+      transitTheme(language, transit).text,
+      language.grammar.transitSentence(transit),
+      ...(isNewTerm ? [language.aspects[transit.type].inTransit] : []),
     );
   });
 

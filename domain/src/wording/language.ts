@@ -24,6 +24,8 @@ export type AspectTone = 'joined' | 'soft' | 'hard';
 
 type Term = { name: string; text: string };
 
+type Theme = { text: string; question: string };
+
 /** One language: its grammar, and one JSON file for each other member. */
 export type Language = {
   grammar: Grammar;
@@ -42,7 +44,9 @@ export type Language = {
   /** Every subject is singular, and every object fits every `headlineVerb`. */
   transitRoles: Record<Body, { headlineSubject: string; headlineObject: string; pace: string }>;
   /** By transiting body, then by natal body. True of any aspect. */
-  transitThemes: Record<Body, Record<Body, { text: string; question: string }>>;
+  transitThemes: Record<Exclude<Body, 'moon'>, Record<Body, Theme>>;
+  /** By natal body, then by aspect, as the Moon reaches one body up to three times in a week. */
+  moonTransitThemes: Record<Body, Record<AspectType, Theme>>;
   /** Something small to do, by natal body and aspect. True of any transiting body. */
   transitSteps: Record<Body, Record<AspectType, string>>;
   days: {

@@ -83,6 +83,13 @@ describe.each(LOCALES)('variety in %s', (locale) => {
     expect(countDistinct(texts)).toBe(12 * 22);
   });
 
+  it('opens each transit of the Moon in its own way, since a week holds so many', () => {
+    const ofMoon = TRANSITS.filter(({ transiting }) => transiting === 'moon');
+    const firstSentence = (text: string) => text.split(/[.?。？]/)[0];
+    expect(countDistinct(ofMoon.map(words.transitText).map(firstSentence))).toBe(50);
+    expect(countDistinct(ofMoon.map(words.transitPrompt).map(firstSentence))).toBe(50);
+  });
+
   it.each(['transitTitle', 'transitHeadline', 'transitText', 'transitPrompt'])(
     'gives each of the 500 transits its own %s',
     (part) => {

@@ -6,6 +6,7 @@ import days from './days.json';
 import { grammar } from './grammar';
 import houses from './houses.json';
 import moon from './moon.json';
+import moonTransitThemes from './moonTransitThemes.json';
 import pairs from './pairs.json';
 import placements from './placements.json';
 import points from './points.json';
@@ -22,6 +23,7 @@ export const chinese: Language = {
   grammar,
   houses,
   moon,
+  moonTransitThemes,
   pairs,
   placements,
   points,
