@@ -19,7 +19,9 @@ export const startServer = async (env: Environment, mount?: Mount): Promise<Runn
   const parts = createParts(readSettings(env));
   const { settings, log, pool } = parts;
 
-  const [migrations] = await Promise.all([migrate(settings), loadPlaces(), loadFilter()]);
+  const migrations = await migrate(settings);
+  loadPlaces();
+  loadFilter();
   const { port, close } = await listen(createServer(parts), settings, mount);
   const stopPurging = keepPurging(parts);
   log.info({ host: settings.host, port, migrations }, 'listening');

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { finished } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SECOND_MS } from '@sonaluna/domain';
@@ -9,8 +8,12 @@ import { SECOND_MS } from '@sonaluna/domain';
 import type { Settings } from '../settings';
 import { refuseBrokenHttp } from './errorReplies';
 
-// Longer than the minute for which load balancers keep an idle connection.
-const KEEP_ALIVE_MS = 65 * SECOND_MS;
+const TIMEOUTS = {
+  // Longer than the minute for which load balancers keep an idle connection.
+  keepAliveTimeout: 65 * SECOND_MS,
+  // For receiving a request, not for answering it.
+  requestTimeout: 30 * SECOND_MS,
+};
 const DRAIN_POLL_MS = 25;
 
 /** Puts the API inside a larger site. */
@@ -18,24 +21,21 @@ export type Mount = (api: RequestListener) => RequestListener;
 
 // A route counts as busy until it ends its reply, even if the client has gone: a reading must
 // still be stored for the phone that lost its signal.
-const watchReplies = (api: RequestListener) => {
+const watchReplies = (api: RequestListener, longestWorkMs: number) => {
   let open = 0;
   const abandoned = new Set<ServerResponse>();
-  const forgetEnded = () => abandoned.forEach((res) => res.writableEnded && abandoned.delete(res));
 
   const watchedApi: RequestListener = (req, res) => {
     open += 1;
-    finished(res, () => {
+    res.once('close', () => {
       open -= 1;
+      if (res.writableEnded) return;
       abandoned.add(res);
-      forgetEnded();
+      setTimeout(() => abandoned.delete(res), longestWorkMs).unref();
     });
     api(req, res);
   };
-  const isBusy = () => {
-    forgetEnded();
-    return open + abandoned.size > 0;
-  };
+  const isBusy = () => open > 0 || [...abandoned].some((res) => !res.writableEnded);
   return { watchedApi, isBusy };
 };
 
@@ -44,9 +44,9 @@ export const listen = async (
   { port, host, leaseMs }: Settings,
   mount: Mount = (whole) => whole,
 ) => {
-  const { watchedApi, isBusy } = watchReplies(api);
+  const { watchedApi, isBusy } = watchReplies(api, leaseMs);
   const site = mount(watchedApi);
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (req, res) => {
+  const server = createServer(TIMEOUTS, (req, res) => {
     if (!server.listening) res.setHeader('Connection', 'close');
     site(req, res);
   });

@@ -1,5 +1,5 @@
+import { once } from 'node:events';
 import { connect } from 'node:net';
-import { text } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 
 import { ERROR_STATUS, HOUR_MS } from '@sonaluna/domain';
@@ -147,16 +147,18 @@ describe('a query', () => {
   );
 });
 
-describe('a request that is not valid HTTP', () => {
+describe('a request with unusable headers', () => {
   it.each([
     ['X-Device-Id: a\0b', 400, 'invalid_request'],
     ['Content-Length: many', 400, 'invalid_request'],
+    ['Content-Length: 9000000000', 413, 'too_large'],
     [`Authorization: ${'x'.repeat(20_000)}`, 413, 'too_large'],
   ])('is answered in the usual shape (%#)', async (header, status, code) => {
     const { hostname, port } = new URL(server.url);
     const socket = connect(Number(port), hostname);
     socket.write(`GET /me HTTP/1.1\r\nHost: ${hostname}\r\n${header}\r\n\r\n`);
-    const [head, body] = (await text(socket)).split('\r\n\r\n');
+    const [head, body] = String(await once(socket, 'data')).split('\r\n\r\n');
+    socket.destroy();
 
     expect(head).toContain(`HTTP/1.1 ${status}`);
     expect(JSON.parse(body).error.code).toBe(code);
