@@ -36,17 +36,11 @@ export const spawnExpo = (args: string[], { env, cwd = fromRoot('app') }: ExpoOp
 };
 
 /** Rejects with all that Expo printed if it fails. */
-export const runExpo = async (
-  args: string[],
-  options: ExpoOptions & { onOutput?: (text: string) => void } = {},
-): Promise<void> => {
+export const runExpo = async (args: string[], options?: ExpoOptions): Promise<void> => {
   const expo = spawnExpo(args, options);
   let output = '';
   for (const stream of [expo.stdout, expo.stderr]) {
-    stream.setEncoding('utf8').on('data', (text: string) => {
-      output += text;
-      options.onOutput?.(text);
-    });
+    stream.setEncoding('utf8').on('data', (text: string) => (output += text));
   }
   await once(expo, 'close');
   if (expo.exitCode !== 0) throw new Error(`expo ${args[0]} failed:\n${output}`);

@@ -21,8 +21,18 @@ type Launch = {
 
 // The server would wait a minute for a slow reading, which is too long after Ctrl-C.
 const STOP_STEP_LIMIT_MS = 8 * SECOND_MS;
+const PARENT_CHECK_MS = 250;
 
 const printCode = (mail: Mail) => console.log(`\nSign-in code for ${mail.to}: ${codeIn(mail)}\n`);
+
+const onStopRequest = (listener: () => void) => {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, listener);
+  // A signal sent to npm alone ends the shell between us and goes no further.
+  const parent = process.ppid;
+  if (process.env.npm_lifecycle_event) {
+    setInterval(() => process.ppid !== parent && listener(), PARENT_CHECK_MS);
+  }
+};
 
 /** Runs the local stack in a terminal until a signal stops it. */
 export const launch = async (options: Launch): Promise<void> => {
@@ -39,7 +49,7 @@ export const launch = async (options: Launch): Promise<void> => {
     }
     process.exit(exitCode);
   };
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stop(0));
+  onStopRequest(() => void stop(0));
 
   try {
     const config = readStackConfig(env, dataDir);

@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { SECOND_MS } from '@sonaluna/domain';
 import { lock } from 'proper-lockfile';
 import { globSync } from 'tinyglobby';
 
@@ -12,6 +13,7 @@ import { fromRoot, WEB_BUILD_DIR } from '../stack/paths';
 const INPUTS = ['app', 'domain', 'dev/app', 'dev/expo/cli.ts', 'package-lock.json'];
 const NOT_INPUTS = ['**/node_modules', '**/*.tsbuildinfo', 'app/{android,ios,dist}'];
 const STAMP_NAME = '.inputs';
+const PROGRESS_SECONDS = 15;
 
 const hashInputs = () => {
   const hash = createHash('sha256');
@@ -37,7 +39,7 @@ export const buildOnce = async (
   await mkdir(path.dirname(folder), { recursive: true });
   const unlock = await lock(folder, {
     realpath: false,
-    stale: 30_000,
+    stale: 30 * SECOND_MS,
     retries: { forever: true, minTimeout: 200, maxTimeout: 500 },
   });
   try {
@@ -54,15 +56,15 @@ export const buildOnce = async (
   }
 };
 
-export const ensureWebBuild = (report: (step: string) => void = () => undefined): Promise<void> =>
+export const ensureWebBuild = (report: (step: string) => void): Promise<void> =>
   buildOnce(WEB_BUILD_DIR, hashInputs(), (draft) => {
     report('Building the web app, which takes a minute or two the first time');
-    let shownFifths = 0;
+    let seconds = 0;
+    const progress = setInterval(
+      () => report(`  still building after ${(seconds += PROGRESS_SECONDS)} s`),
+      PROGRESS_SECONDS * SECOND_MS,
+    );
     return runExpo(['export', '--platform', 'web', '--output-dir', draft], {
       env: localAppSettings(),
-      onOutput: (text) => {
-        const fifths = Math.floor(Number(/([\d.]+)%/.exec(text)?.[1]) / 20);
-        if (fifths > shownFifths) report(`Building the web app: ${(shownFifths = fifths) * 20}%`);
-      },
-    });
+    }).finally(() => clearInterval(progress));
   });

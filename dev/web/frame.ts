@@ -11,7 +11,10 @@ const STYLE = `<style>
       width: 390px; height: min(844px, 100vh - 40px);
       border-radius: 32px; contain: strict;
     }
-    #root { box-shadow: 0 0 0 8px #05060f, 0 0 0 9px #4a4470, 0 30px 80px #0009; }
+    #root {
+      outline: 9px solid #05060f; outline-offset: -1px;
+      box-shadow: 0 0 0 9px #4a4470, 0 30px 80px #0009;
+    }
     #stack-note {
       display: block; position: fixed; top: 50%; left: calc(var(--frame-left) + 436px);
       width: 224px; transform: translateY(-50%);
