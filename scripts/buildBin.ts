@@ -8,7 +8,7 @@ await build({
   outdir: 'dist/bin',
   bundle: true,
   platform: 'node',
-  target: 'node20',
+  target: 'node20.19',
   format: 'esm',
   charset: 'utf8',
   banner: { js: '#!/usr/bin/env node' },
