@@ -54,6 +54,14 @@ export const ASPECT_ANGLES: Record<AspectType, number> = {
   opposition: 180,
 };
 
+export const ASPECT_TONES = {
+  conjunction: 'joined',
+  sextile: 'soft',
+  square: 'hard',
+  trine: 'soft',
+  opposition: 'hard',
+} as const satisfies Record<AspectType, string>;
+
 export const SIGN_DEGREES = 30;
 
 /** The item at `index` of a list that repeats without end, as signs, elements and houses do. */

@@ -1,18 +1,10 @@
-import { cyclic, type AspectType } from '../zodiac';
+import { ASPECT_TONES, cyclic } from '../zodiac';
 import { bodyPair } from './bodyPairs';
 import { dayNumber } from './dates';
 import { composeDayWords } from './dayWords';
-import type { AspectTone, Language } from './language';
+import type { Language } from './language';
 import { transitTheme } from './transitTheme';
 import type { Wording } from './types';
-
-const ASPECT_TONES: Record<AspectType, AspectTone> = {
-  conjunction: 'joined',
-  sextile: 'soft',
-  square: 'hard',
-  trine: 'soft',
-  opposition: 'hard',
-};
 
 // No two returns fall in one span of this length, so each gets the next span's prompt.
 const FEWEST_DAYS_BETWEEN_RETURNS = 27;
