@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { styled } from 'styled-components/native';
+
+import { useChartLabels } from '../../../helpers/hooks/chart/useChartLabels';
+import { useLocale } from '../../../helpers/hooks/useLocale';
+import type { PointSubject } from '../../../helpers/wheel/subjects';
+import { Touchable } from '../../buttons/Touchable';
+import { Row } from '../../layouts/Boxes';
+import { AppText } from '../../typography/AppText';
+import { Icon } from '../../typography/Icon';
+import { PointMedallion } from '../PointMedallion';
+
+// On a narrower screen, or with larger text, the sign goes under the name.
+const ONE_LINE_WIDTH = 385;
+
+export const PlacementRow = ({ body, onPress }: { body: PointSubject; onPress: () => void }) => {
+  const { t } = useTranslation();
+  const { wording } = useLocale();
+  const labels = useChartLabels();
+  const { width, fontScale } = useWindowDimensions();
+
+  return (
+    <Line aria-label={labels.spoken(body)} onPress={onPress}>
+      <PointMedallion point={body.point} size={32} />
+      <Cells $isOneLine={width / fontScale >= ONE_LINE_WIDTH}>
+        <Name variant="strong">{wording.pointName(body.point)}</Name>
+        <AppText variant="caption">
+          {labels.signs(body)}{' '}
+          <AppText variant="caption" tone="muted">
+            {labels.degree(body)}
+          </AppText>
+        </AppText>
+      </Cells>
+      <Row $gap={4}>
+        {body.retrograde && <RetrogradeMark />}
+        {body.house && (
+          <AppText variant="caption" tone="muted">
+            {t('chart.houseColumn', { house: body.house })}
+          </AppText>
+        )}
+        <Icon name="chevron-right" size={18} tone="muted" />
+      </Row>
+    </Line>
+  );
+};
+
+const RetrogradeMark = () => {
+  const { t } = useTranslation();
+  return (
+    <Tag>
+      <AppText variant="small" tone="primary">
+        {t('chart.retrograde.mark')}
+      </AppText>
+    </Tag>
+  );
+};
+
+const Line = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  min-height: 48px;
+  padding: 7px 0;
+`;
+
+const Cells = styled.View<{ $isOneLine: boolean }>`
+  flex: 1;
+  margin: 0 2px 0 10px;
+  ${({ $isOneLine }) => $isOneLine && 'flex-direction: row; align-items: center;'}
+`;
+
+const Name = styled(AppText)`
+  flex-shrink: 0;
+  min-width: 76px;
+  padding-right: 6px;
+`;
+
+const Tag = styled.View`
+  margin-right: 2px;
+  padding: 1px 5px;
+  border-radius: 6px;
+  background-color: ${({ theme }) => theme.colors.primaryTint};
+`;

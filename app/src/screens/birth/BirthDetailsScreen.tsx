@@ -1,0 +1,6 @@
+import { observer } from 'mobx-react-lite';
+
+import { useBirthForm } from '../../helpers/hooks/birth/useBirthForm';
+import { BirthDetailsView } from './BirthDetails.view';
+
+export const BirthDetailsScreen = observer(() => <BirthDetailsView {...useBirthForm()} />);
