@@ -1,4 +1,4 @@
-import type { IsoDate, IsoInstant, Locale } from '@sonaluna/domain';
+import { DAY_MS, type IsoDate, type IsoInstant, type Locale } from '@sonaluna/domain';
 import moment from 'moment-timezone';
 import 'moment/locale/en-gb';
 import 'moment/locale/es';
@@ -10,6 +10,7 @@ import 'moment/locale/zh-cn';
 moment.locale('en');
 
 const ISO_DATE = 'YYYY-MM-DD';
+const HALF_YEAR_DAYS = 182;
 
 const IBERIAN = {
   dayMonth: 'D [de] MMMM',
@@ -22,7 +23,7 @@ const IBERIAN = {
 const PATTERNS = {
   en: { dayMonth: 'MMMM D', short: 'MMM D', heading: 'dddd, MMMM D', month: 'MMMM YYYY' },
   'en-gb': { dayMonth: 'D MMMM', short: 'D MMM', heading: 'dddd D MMMM', month: 'MMMM YYYY' },
-  ru: { dayMonth: 'D MMMM', short: 'D MMM', heading: 'dddd, D MMMM', month: 'MMMM YYYY' },
+  ru: { dayMonth: 'D MMMM', short: 'D MMM', heading: 'dddd, D\u00A0MMMM', month: 'MMMM YYYY' },
   'zh-cn': { dayMonth: 'M月D日', short: 'M月D日', heading: 'M月D日 dddd', month: 'YYYY年M月' },
   es: IBERIAN,
   'pt-br': IBERIAN,
@@ -43,6 +44,23 @@ const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1
 /** The date on the device's calendar, now or at an instant. */
 export const deviceDate = (instant?: IsoInstant | number): IsoDate =>
   moment(instant).format(ISO_DATE);
+
+export const dateInZone = (instant: IsoInstant, zone: string): IsoDate =>
+  moment.tz(instant, zone).format(ISO_DATE);
+
+/** Whether the device's clock and the zone's show the same at an instant. */
+export const isDeviceClock = (instant: IsoInstant, zone: string): boolean =>
+  moment(instant).utcOffset() === moment.tz(instant, zone).utcOffset();
+
+/** `BST`, or `UTC−3` where the zone has no letters of its own. */
+export const zoneLabel = (instant: IsoInstant, zone: string): string => {
+  const time = moment.tz(instant, zone);
+  if (/^[A-Z]/.test(time.zoneAbbr())) return time.zoneAbbr();
+  return `UTC${time.format('Z').replace(/^(.)0/, '$1').replace(':00', '').replace('-', '−')}`;
+};
+
+export const daysBetween = (from: IsoDate, to: IsoDate): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 export const addDays = (date: IsoDate, days: number): IsoDate =>
   moment.utc(date).add(days, 'days').format(ISO_DATE);
@@ -68,10 +86,15 @@ export const createDateFormats = (locale: Locale, deviceTag = '') => {
     dayMonth: formatter(patterns.dayMonth),
     /** 7 Jan */
     short: formatter(patterns.short),
+    /** With the year only where, seen from `base`, it could be mistaken. */
+    shortFrom: (date: IsoDate, base: IsoDate) =>
+      formatter(Math.abs(daysBetween(base, date)) > HALF_YEAR_DAYS ? 'll' : patterns.short)(date),
     /** Thursday 7 January */
     heading: formatter(patterns.heading),
     /** January 2027 */
     month: formatter(patterns.month),
+    /** Jan */
+    monthShort: formatter('MMM'),
     /** Thu */
     weekday: formatter('ddd'),
     /** 0 for Sunday. */

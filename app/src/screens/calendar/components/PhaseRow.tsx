@@ -1,0 +1,29 @@
+import type { MoonPhase } from '@sonaluna/domain';
+
+import { AppText, Medallion } from '../../../components';
+import { ExpandingRow } from '../../../components/transits/ExpandingRow';
+import { useLocale } from '../../../helpers/hooks/useLocale';
+import { Mark } from './Mark';
+
+export const PhaseRow = ({
+  phase: { kind, sign, utc },
+  zone,
+}: {
+  phase: MoonPhase;
+  zone: string;
+}) => {
+  const { dates, wording } = useLocale();
+  return (
+    <ExpandingRow
+      leading={
+        <Medallion tint="goldTint">
+          <Mark kind={kind} size={18} />
+        </Medallion>
+      }
+      title={wording.moonPhaseTitle(kind, sign)}
+      subtitle={`${dates.time(utc, zone)} · ${wording.moonPhasePrompt(kind)}`}
+    >
+      <AppText>{wording.moonPhaseText(kind)}</AppText>
+    </ExpandingRow>
+  );
+};
