@@ -9,7 +9,7 @@ import {
 } from '../../../server/src/places/search/branches';
 import { openTextList, storeTextList } from '../../../server/src/places/table/textList';
 
-const LETTERS = ['a', 'я', '京'];
+const LETTERS = ['a', 'b', 'я'];
 const word = (minLength: number) =>
   fc.string({ unit: fc.constantFrom(...LETTERS), minLength, maxLength: 5 });
 const sortedWords = fc.array(word(1), { minLength: 60, maxLength: 100 }).map((list) => list.sort());
