@@ -91,7 +91,7 @@ describe('a note', () => {
     const { day, notes, disk, writeNote, afterRestart } = await openDay();
     await writeNote(DATE, 'Keep');
     disk.isUnwritable = true;
-    expect(await notes.remove(DATE)).toBe(false);
+    expect(await notes.day(DATE).remove()).toBe(false);
     expect(day.text).toBe('Keep');
 
     disk.isUnwritable = false;

@@ -41,7 +41,7 @@ const ACTIONS: Record<string, Action> = {
   'changing a note': { act: (app) => app.writeNote('2027-01-07', SECOND) },
   'pasting too much into a note': { act: (app) => app.writeNote('2027-01-07', FIRST.repeat(100)) },
   'writing where a damaged note lies': { act: (app) => app.writeNote('2027-01-02', FIRST) },
-  'deleting a note': { act: ({ stores }) => stores.notes.remove('2027-01-07') },
+  'deleting a note': { act: ({ stores }) => stores.notes.day('2027-01-07').remove() },
   'saving a dream draft': {
     act: ({ stores }) => stores.dream.kept.set({ text: FIRST, feeling: null, hide: [] }),
   },

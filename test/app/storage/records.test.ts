@@ -154,7 +154,7 @@ describe('a record from a newer version', () => {
     });
     await app.writeNote(DATE, 'Mine');
 
-    expect(await app.stores.notes.remove(DATE)).toBe(false);
+    expect(await app.stores.notes.day(DATE).remove()).toBe(false);
     expect(app.stores.notes.day(DATE).phase).toBe('newer');
     expect(app.disk.items.get(NOTE_KEY)).toBe(NEWER);
   });

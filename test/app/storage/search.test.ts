@@ -43,7 +43,7 @@ describe('searching notes', () => {
     await notes.list.open();
     for (const day of [1, 3, 2]) await writeNote(nthDate(day), 'rain');
     await writeNote(nthDate(1), 'sun');
-    await notes.remove(nthDate(3));
+    await notes.day(nthDate(3)).remove();
     expect(notes.search('').map(({ text }) => text)).toEqual(['rain', 'sun']);
     expect(notes.search('rain')).toMatchObject([{ date: nthDate(2) }]);
   });

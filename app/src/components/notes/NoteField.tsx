@@ -7,6 +7,7 @@ import { styled, useTheme } from 'styled-components/native';
 import { RADIUS, TOUCH_TARGET } from '../../constants/theme';
 import { useLocale } from '../../helpers/hooks/useLocale';
 import type { DayNote } from '../../store/mobx/DayNote';
+import { useStores } from '../../store/StoresContext';
 import { Row } from '../layouts/Boxes';
 import { AppText } from '../typography/AppText';
 import { SaveStatus } from './SaveStatus';
@@ -25,6 +26,7 @@ const COUNTER_FROM = 0.8 * NOTE_MAX_CHARACTERS;
 export const NoteField = observer(
   ({ day, onChangeText, isPage = false, isFocusedAtEnd = false }: NoteFieldProps) => {
     const { t } = useTranslation();
+    const { notes } = useStores();
     const { dates } = useLocale();
     const { type, colors, isDark } = useTheme();
     const [isFocused, setIsFocused] = useState(false);
@@ -55,7 +57,7 @@ export const NoteField = observer(
           }}
           onBlur={() => {
             setIsFocused(false);
-            void day.save();
+            void notes.leave(day.date);
           }}
           placeholder={day.phase === 'ready' ? t('notes.editor.placeholder') : undefined}
           placeholderTextColor={colors.muted}

@@ -30,7 +30,7 @@ export const TooLongNotice = observer(({ day }: { day: DayNote }) => {
         <Dialog
           title={t('notes.draft.discardTitle')}
           message={t(note.text.trim() ? 'notes.draft.backToSaved' : 'notes.draft.backToEmpty')}
-          actions={[{ label: t('notes.draft.discard'), kind: 'danger', onPress: discard }]}
+          actions={[{ label: t('notes.draft.confirm'), kind: 'danger', onPress: discard }]}
           onClose={() => setIsAsking(false)}
         >
           {note.text.trim() ? (

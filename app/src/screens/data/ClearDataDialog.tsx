@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Dialog, Notice } from '../../components';
+import { useStorageFailureText } from '../../helpers/hooks/data/useStorageFailureText';
 import { useTask } from '../../helpers/hooks/useTask';
 import { useStores } from '../../store/StoresContext';
 import { ItemList, type Item } from './components/ItemList';
@@ -15,6 +16,9 @@ export const ClearDataDialog = ({ onClose }: { onClose: () => void }) => {
     ui.toast(t('data.clear.done'));
   });
 
+  const exporting = useTask(() => data.exportBackup());
+  const describe = useStorageFailureText();
+
   const items: Item[] = [
     { icon: 'edit-3', text: t('data.clear.notes') },
     { icon: 'moon', text: t('data.clear.dreams') },
@@ -28,9 +32,18 @@ export const ClearDataDialog = ({ onClose }: { onClose: () => void }) => {
       message={t('data.clear.text')}
       actions={[
         {
+          label: t('data.clear.exportFirst'),
+          kind: 'quiet',
+          icon: 'share',
+          isBusy: exporting.isBusy,
+          isDisabled: clearing.isBusy,
+          onPress: exporting.run,
+        },
+        {
           label: t('data.clear.confirm'),
           kind: 'danger',
           isBusy: clearing.isBusy,
+          isDisabled: exporting.isBusy,
           onPress: clearing.run,
         },
       ]}
@@ -40,6 +53,7 @@ export const ClearDataDialog = ({ onClose }: { onClose: () => void }) => {
       <AppText variant="caption" tone="muted">
         {t('data.clear.stays')}
       </AppText>
+      {exporting.failure ? <Notice kind="error" text={describe(exporting.failure)} /> : null}
       {clearing.failure ? <Notice kind="error" text={t('data.clear.failed')} /> : null}
     </Dialog>
   );

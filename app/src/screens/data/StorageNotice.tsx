@@ -7,6 +7,8 @@ import { AppText, Card, Fill, Icon, IconButton, Row, TextLink } from '../../comp
 import { GUTTER } from '../../constants/theme';
 import { useStorageNotice } from '../../helpers/hooks/data/useStorageNotice';
 
+const HEADER_CLEARANCE = 60;
+
 /** Floats over every screen. It is no dialog, because iOS cannot show one beside another. */
 export const StorageNotice = observer(() => {
   const { t } = useTranslation();
@@ -34,7 +36,7 @@ export const StorageNotice = observer(() => {
 
 const Banner = styled(Card)<{ $top: number }>`
   position: absolute;
-  top: ${({ $top }) => $top + 8}px;
+  top: ${({ $top }) => $top + HEADER_CLEARANCE}px;
   right: ${GUTTER}px;
   left: ${GUTTER}px;
   padding: 2px 2px 2px 16px;

@@ -75,7 +75,8 @@ export const openBackupFile = async (
   if (file.size > BACKUP_MAX_BYTES) throw new BackupError('oversize');
   const json = parseJson(decodeText(await file.bytes()));
   const { app, format: version, notes, books } = json;
-  if (app !== APP || typeof version !== 'number') throw new BackupError('foreign');
+  if (app !== APP) throw new BackupError('foreign');
+  if (typeof version !== 'number') throw new BackupError('cutOff');
   if (version > format.version) throw new BackupError('newerFile');
   if (!Array.isArray(notes) || !Array.isArray(books)) throw new BackupError('cutOff');
 

@@ -25,9 +25,13 @@ export const deviceFiles: Files = {
 
   // Any type, because mail and chat apps often save JSON under another.
   pick: async () => {
+    removeFolder(PICKED_FOLDER);
     const asset = (await getDocumentAsync()).assets?.[0];
     return asset ? new File(asset.uri) : null;
   },
 
-  removeLeftovers: async () => [SHARED_FOLDER, PICKED_FOLDER].forEach(removeFolder),
+  removeLeftovers: () => {
+    [SHARED_FOLDER, PICKED_FOLDER].forEach(removeFolder);
+    return Promise.resolve();
+  },
 };

@@ -4,12 +4,13 @@ import type { Files } from './Files';
 
 /** A browser downloads the file, and keeps no copy of its own. */
 export const deviceFiles: Files = {
-  share: async ({ name, mimeType, text }) => {
+  share: ({ name, mimeType, text }) => {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
     link.download = name;
     link.click();
     URL.revokeObjectURL(link.href);
+    return Promise.resolve();
   },
 
   pick: async () => {

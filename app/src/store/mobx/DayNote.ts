@@ -87,6 +87,23 @@ export class DayNote {
     return this.saving.done;
   }
 
+  /** Tells whether the note is gone. */
+  async remove(): Promise<boolean> {
+    this.stopTimer();
+    try {
+      await this.notes.remove(this.date);
+    } catch {
+      await this.save();
+      return false;
+    }
+    runInAction(() => {
+      this.stored = null;
+      this.revert();
+      this.onSettled(this);
+    });
+    return true;
+  }
+
   /** Goes back to what storage holds. */
   revert(): void {
     this.stopTimer();

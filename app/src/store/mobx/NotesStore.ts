@@ -15,6 +15,13 @@ const toListed = (note: StoredNote): Listed => ({ note, folded: foldText(written
 
 const newestFirst = (list: Listed[]) => list.sort((a, b) => (a.note.date < b.note.date ? 1 : -1));
 
+const withNote = (list: Listed[], date: IsoDate, note: StoredNote | null): Listed[] => {
+  const found = list.findIndex((listed) => listed.note.date <= date);
+  const at = found < 0 ? list.length : found;
+  const older = list.slice(list[at]?.note.date === date ? at + 1 : at);
+  return list.slice(0, at).concat(note ? toListed(note) : [], older);
+};
+
 export class NotesStore {
   /** The dates that have a note. Opening it reads keys only. */
   readonly dates = new LazyValue<ReadonlySet<IsoDate>>(
@@ -30,7 +37,7 @@ export class NotesStore {
   /** The dates whose last save failed. Their text lives only in memory until a retry works. */
   readonly failedDates = observable.set<IsoDate>();
 
-  /** A date whose save failed after its editor, where that would show, had left the screen. */
+  /** A date whose save failed as its editor was left, so the editor's own warning may go unseen. */
   leftUnsaved: IsoDate | null = null;
 
   private readonly days = new Map<IsoDate, DayNote>();
@@ -73,17 +80,6 @@ export class NotesStore {
     return [...byDate.values()];
   }
 
-  /** Tells whether the note is gone. */
-  async remove(date: IsoDate): Promise<boolean> {
-    const day = this.day(date);
-    await day.open();
-    const { text } = day;
-    day.edit('');
-    const isRemoved = day.phase === 'ready' && (await day.save());
-    if (!isRemoved) day.edit(text);
-    return isRemoved;
-  }
-
   /** Saves every edit now. Gives the cause if one could not be saved. */
   async flush(): Promise<StorageFailure | null> {
     const days = [...this.days.values()];
@@ -108,7 +104,7 @@ export class NotesStore {
   private index({ date, latest, failure }: DayNote): void {
     if (failure) this.failedDates.add(date);
     else this.failedDates.delete(date);
-    if (!failure && this.leftUnsaved === date) this.dismissUnsaved();
+    if (!failure && this.leftUnsaved === date) this.leftUnsaved = [...this.failedDates][0] ?? null;
 
     if (this.hasNote(date) !== Boolean(latest)) {
       this.dates.update((dates) => {
@@ -116,9 +112,6 @@ export class NotesStore {
         return new Set(latest ? [...others, date] : others);
       });
     }
-    this.list.update((list) => {
-      const others = list.filter(({ note }) => note.date !== date);
-      return latest ? newestFirst([toListed(latest), ...others]) : others;
-    });
+    this.list.update((list) => withNote(list, date, latest));
   }
 }

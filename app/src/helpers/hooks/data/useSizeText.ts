@@ -6,7 +6,7 @@ export const useSizeText = () => {
   const { t } = useTranslation();
 
   return (bytes: number): string => {
-    const kilobytes = Math.ceil(bytes / KILO);
+    const kilobytes = bytes / KILO;
     return kilobytes < KILO
       ? t('data.kilobytes', { size: kilobytes })
       : t('data.megabytes', { size: kilobytes / KILO });

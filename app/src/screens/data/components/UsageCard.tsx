@@ -14,10 +14,12 @@ const TONES: Record<UsageGroup, Tone> = {
   books: 'soft',
   bookDraft: 'saved',
   dreams: 'gold',
-  profile: 'text',
-  caches: 'outline',
+  profile: 'outline',
+  caches: 'muted',
   setAside: 'hard',
 };
+
+const ALWAYS_LISTED: UsageGroup[] = ['notes', 'books'];
 
 export const UsageCard = observer(() => {
   const { t } = useTranslation();
@@ -43,6 +45,9 @@ export const UsageCard = observer(() => {
     );
 
   const held = usage.value.filter(({ count }) => count > 0);
+  const listed = usage.value.filter(
+    ({ group, count }) => count > 0 || ALWAYS_LISTED.includes(group),
+  );
   return (
     <Card $gap={14}>
       <Column $gap={2}>
@@ -59,7 +64,7 @@ export const UsageCard = observer(() => {
         ))}
       </Bar>
       <Column $gap={8} role="list">
-        {held.map(({ group, count, bytes }) => (
+        {listed.map(({ group, count, bytes }) => (
           <Row key={group} $gap={10} role="listitem" accessible>
             <Dot $tone={TONES[group]} />
             <Fill>

@@ -15,7 +15,7 @@ export const OpenNote = observer(({ date, onClose }: { date: IsoDate; onClose: (
   const { phase, latest } = notes.day(date);
 
   const remove = async () => {
-    if (!(await notes.remove(date))) return setDeletion('failed');
+    if (!(await notes.day(date).remove())) return setDeletion('failed');
     onClose();
     ui.toast(t('notes.remove.done'));
   };
