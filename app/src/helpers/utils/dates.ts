@@ -6,6 +6,8 @@ import 'moment/locale/pt-br';
 import 'moment/locale/ru';
 import 'moment/locale/zh-cn';
 
+import { formatUtcOffset } from '../hooks/birth/utcOffset';
+
 // Importing a locale makes it the global one.
 moment.locale('en');
 
@@ -55,8 +57,7 @@ export const isDeviceClock = (instant: IsoInstant, zone: string): boolean =>
 /** `BST`, or `UTC−3` where the zone has no letters of its own. */
 export const zoneLabel = (instant: IsoInstant, zone: string): string => {
   const time = moment.tz(instant, zone);
-  if (/^[A-Z]/.test(time.zoneAbbr())) return time.zoneAbbr();
-  return `UTC${time.format('Z').replace(/^(.)0/, '$1').replace(':00', '').replace('-', '−')}`;
+  return /^[A-Z]/.test(time.zoneAbbr()) ? time.zoneAbbr() : formatUtcOffset(time.utcOffset());
 };
 
 export const daysBetween = (from: IsoDate, to: IsoDate): number =>

@@ -2,7 +2,7 @@ import type { BirthDetails } from '@sonaluna/domain';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, FailureNotice, Footnote, Notice } from '../../components';
-import { townOf } from '../../helpers/hooks/birth/birthForm';
+import { splitPlaceName } from '../../helpers/hooks/birth/birthForm';
 import type { useCalendar } from '../../helpers/hooks/calendar/useCalendar';
 import { CalendarActions } from './components/CalendarActions';
 import { DayPanel } from './components/DayPanel';
@@ -30,7 +30,10 @@ export const CalendarView = (props: CalendarViewProps) => {
       />
       {events && <InEffect events={events} date={date} zone={birth.tz} />}
       <CalendarActions {...props} />
-      <Footnote icon="clock" text={t('calendar.zone', { place: townOf(birth.placeName) })} />
+      <Footnote
+        icon="clock"
+        text={t('calendar.zone', { place: splitPlaceName(birth.placeName).town })}
+      />
     </>
   );
 };

@@ -12,7 +12,7 @@ import {
   Scroller,
 } from '../../components';
 import { ChartExplorer } from '../../components/chart/ChartExplorer';
-import { townOf } from '../../helpers/hooks/birth/birthForm';
+import { splitPlaceName } from '../../helpers/hooks/birth/birthForm';
 import { useReturnChart } from '../../helpers/hooks/calendar/useReturnChart';
 import { useLocale } from '../../helpers/hooks/useLocale';
 import { dateInZone } from '../../helpers/utils/dates';
@@ -23,7 +23,9 @@ export const ReturnChartScreen = observer(({ route }: RouteProps<'ReturnChart'>)
   const { t } = useTranslation();
   const { utc } = route.params;
   const { chart, failure, retry, birth, isOnline } = useReturnChart(utc);
-  const header = birth && <Occasion utc={utc} zone={birth.tz} place={townOf(birth.placeName)} />;
+  const header = birth && (
+    <Occasion utc={utc} zone={birth.tz} place={splitPlaceName(birth.placeName).town} />
+  );
 
   return (
     <Page>
