@@ -7,9 +7,10 @@ import {
   type LunarReturn,
   type MoonPhase,
 } from '@sonaluna/domain';
+import type { Zone } from 'luxon';
 
 import { natalPositions } from '../charts/natalChart';
-import { dateAt, spanOfDates, zoneNamed } from '../places/zones';
+import { addDays, dateAt, readClock, spanOfDates, zoneNamed } from '../places/zones';
 import { findHighlights, findHighlightsInEffect } from '../sky/highlights';
 import { findLunarReturns, findLunations } from '../sky/moon';
 import { stayAround } from '../sky/passes';
@@ -21,9 +22,15 @@ import { weightOf } from './weight';
 const inTimeOrder = (one: CalendarEvent, other: CalendarEvent) =>
   Number(one.utc > other.utc) - Number(one.utc < other.utc);
 
+/** Where clocks went back across midnight, the last date returns for a while after it first ends. */
+const spanToSearch = ({ from, to }: CalendarQuery, zone: Zone) => ({
+  ...spanOfDates(from, to, zone),
+  end: Math.max(...readClock(addDays(to, 1), '00:00', zone).readings.map(({ time }) => time)),
+});
+
 export const calendarEvents = (birth: BirthDetails, query: CalendarQuery): CalendarEvent[] => {
   const zone = zoneNamed(birth.tz);
-  const span = spanOfDates(query.from, query.to, zone);
+  const span = spanToSearch(query, zone);
   const natal = natalPositions(birth);
   const wording = wordingFor(query.locale);
   const dated = (time: number) => ({ date: dateAt(time, zone), utc: toInstant(time) });
@@ -59,5 +66,8 @@ export const calendarEvents = (birth: BirthDetails, query: CalendarQuery): Calen
     sign,
   }));
 
-  return [...highlights, ...returns, ...phases].sort(inTimeOrder);
+  const isAskedFor = ({ kind, date }: CalendarEvent) =>
+    (query.ongoing && kind === 'highlight') || (query.from <= date && date <= query.to);
+
+  return [...highlights, ...returns, ...phases].filter(isAskedFor).sort(inTimeOrder);
 };

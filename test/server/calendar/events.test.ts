@@ -51,6 +51,21 @@ describe('however a range is cut', () => {
       expect(instants).toEqual(instants.toSorted());
     },
   );
+
+  // St John's went from 00:01 back to 23:01, and Havana from 01:00 back to 00:00.
+  it.each([
+    ['America/St_Johns', '2006-10-29T03:00Z', '2006-10-28'],
+    ['America/Havana', '2006-10-29T04:30Z', '2006-10-29'],
+  ])('an event in the repeated hour in %s comes with its own date', (tz, utc, date) => {
+    // The Moon stands at its natal place at birth, so that instant is a return.
+    const profile = bornAt(utc, { tz, utcOffsetMinutes: 0 });
+    const found = ['2006-10-28', '2006-10-29'].flatMap((day) =>
+      eventsIn(profile, { from: day, to: day })
+        .filter(({ kind }) => kind === 'lunarReturn')
+        .map((event) => ({ askedFor: day, dated: event.date })),
+    );
+    expect(found).toEqual([{ askedFor: date, dated: date }]);
+  });
 });
 
 describe('lunar returns', () => {
