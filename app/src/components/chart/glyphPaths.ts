@@ -17,7 +17,7 @@ const ARCHES =
   'M2.5 4.5c1.3 0.4 2 1.5 2 3V17M4.5 7.5c0 -4 4.7 -4 4.7 0V17M9.2 7.5c0 -4 4.7 -4 4.7 0';
 
 export const GLYPH_PATHS: Record<GlyphName, string> = {
-  sun: ring(12, 12, 8.5) + ring(12, 12, 0.9),
+  sun: ring(12, 12, 8.5) + ring(12, 12, 1.1) + ring(12, 12, 0.4),
   moon: 'M6.5 3.3A9 9 0 1 1 6.5 20.7A9.6 9.6 0 0 0 6.5 3.3Z',
   mercury: `${ring(12, 10.8, 4.5)}M8 2.2a4 4 0 0 0 8 0M12 15.3V22M8.8 19h6.4`,
   venus: `${ring(12, 8.3, 5.5)}M12 13.8V21.8M8.3 18.1h7.4`,

@@ -1,29 +1,28 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
-  type BottomSheetBackdropProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled } from 'styled-components/native';
 
-import { RADIUS, type Tone } from '../../constants/theme';
+import type { Tone } from '../../constants/theme';
 import { useBackKey } from '../../helpers/hooks/useBackKey';
 import { IconButton } from '../buttons/IconButton';
-import { Column, Fill, Row } from '../layouts/Boxes';
+import { Column, Row } from '../layouts/Boxes';
 import { AppText, Heading } from '../typography/AppText';
+import {
+  Backdrop,
+  FocusedTitle,
+  Handle,
+  Layer,
+  PeekBackdrop,
+  Surface,
+  UNSPOKEN,
+} from './SheetParts';
 
 type SheetProps = {
   title: string;
@@ -54,16 +53,18 @@ export const Sheet = ({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const isInView = useIsFocused();
   const sheet = useRef<BottomSheetModal>(null);
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   const dismiss = () => sheet.current?.dismiss();
 
   useBackKey(dismiss);
-  useEffect(() => {
-    Keyboard.dismiss();
-    sheet.current?.[isInView ? 'present' : 'dismiss']();
-  }, [isInView]);
+  useFocusEffect(
+    useCallback(() => {
+      Keyboard.dismiss();
+      sheet.current?.present();
+      return () => sheet.current?.dismiss();
+    }, []),
+  );
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
     sheet.current?.collapse();
@@ -100,14 +101,14 @@ export const Sheet = ({
         >
           <Row $gap={12}>
             {leading}
-            <Titles key={title} ref={takeFocus} accessible tabIndex={-1}>
+            <FocusedTitle key={title}>
               <Heading>{title}</Heading>
               {subtitle ? (
                 <AppText variant="label" tone={subtitleTone}>
                   {subtitle}
                 </AppText>
               ) : null}
-            </Titles>
+            </FocusedTitle>
             <IconButton icon="x" fill="rule" label={t('common.close')} onPress={dismiss} />
           </Row>
           {children}
@@ -116,70 +117,3 @@ export const Sheet = ({
     </BottomSheetModal>
   );
 };
-
-const UNSPOKEN = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
-
-/** Brings a screen reader, or the keyboard, from the tapped row to the sheet. */
-const takeFocus = (view: View | null) => {
-  if (!view) return;
-  if (Platform.OS === 'web') (view as unknown as HTMLElement).focus({ preventScroll: true });
-  else AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
-};
-
-// VoiceOver skips only the siblings of a modal view, so this must be the outermost one.
-const Layer = ({ children }: PropsWithChildren) => (
-  <View accessibilityViewIsModal style={styles.layer}>
-    {children}
-  </View>
-);
-
-const Backdrop = (props: BottomSheetBackdropProps) => (
-  <BottomSheetBackdrop
-    {...props}
-    {...UNSPOKEN}
-    disappearsOnIndex={-1}
-    appearsOnIndex={0}
-    opacity={0.4}
-  />
-);
-
-const PeekBackdrop = (props: BottomSheetBackdropProps) => (
-  <BottomSheetBackdrop
-    {...props}
-    {...UNSPOKEN}
-    disappearsOnIndex={0}
-    appearsOnIndex={1}
-    opacity={0.4}
-  />
-);
-
-const Surface = ({ style }: Pick<BottomSheetBackdropProps, 'style'>) => <Rounded style={style} />;
-
-const Handle = () => <Grip />;
-
-// The web build honours `box-none` only in a style sheet.
-const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-});
-
-const Titles = styled(Fill)`
-  outline-width: 0;
-  outline-style: solid;
-`;
-
-const Rounded = styled.View.attrs(({ theme }) => ({
-  style: { boxShadow: `0 8px 32px ${theme.colors.scrim}` },
-}))`
-  border-top-left-radius: ${RADIUS.card}px;
-  border-top-right-radius: ${RADIUS.card}px;
-  background-color: ${({ theme }) => theme.colors.raised};
-`;
-
-const Grip = styled.View`
-  align-self: center;
-  width: 38px;
-  height: 4px;
-  margin: 9px;
-  border-radius: 2px;
-  background-color: ${({ theme }) => theme.colors.outline};
-`;

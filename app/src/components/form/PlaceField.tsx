@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, type TextInput } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
-import { toBirthplace, type Birthplace } from '../../helpers/hooks/birth/birthForm';
+import { splitPlaceName, toBirthplace, type Birthplace } from '../../helpers/hooks/birth/birthForm';
 import { usePlaceSearch } from '../../helpers/hooks/birth/usePlaceSearch';
 import { IconButton } from '../buttons/IconButton';
 import { Column, Row } from '../layouts/Boxes';
@@ -28,7 +28,8 @@ export const PlaceField = ({ value, onChange, onNeedRoom, error }: PlaceFieldPro
   const [typed, setTyped] = useState('');
   const [isFocused, setIsFocused] = useState(false);
   const search = usePlaceSearch(typed);
-  const text = value?.placeName ?? typed;
+  const chosen = value && splitPlaceName(value.placeName);
+  const text = chosen?.town ?? typed;
 
   const handleType = (next: string) => {
     setTyped(next);
@@ -46,7 +47,7 @@ export const PlaceField = ({ value, onChange, onNeedRoom, error }: PlaceFieldPro
 
   return (
     <Column $gap={8} onLayout={({ nativeEvent }) => typed && onNeedRoom(nativeEvent.layout.y)}>
-      <FieldFrame label={t('birth.place.label')} error={error}>
+      <FieldFrame label={t('birth.place.label')} hint={chosen?.area} error={error}>
         <FieldBox $isFocused={isFocused} $hasError={Boolean(error)}>
           <Line $gap={0}>
             <Icon name={value ? 'map-pin' : 'search'} tone="primary" />
@@ -58,8 +59,7 @@ export const PlaceField = ({ value, onChange, onNeedRoom, error }: PlaceFieldPro
               onChangeText={handleType}
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
-              maxLength={value ? undefined : PLACE_QUERY_MAX_CHARACTERS}
-              selectTextOnFocus={Boolean(value)}
+              maxLength={PLACE_QUERY_MAX_CHARACTERS}
               enterKeyHint="search"
               autoComplete="off"
               autoCorrect={false}

@@ -1,6 +1,6 @@
 import { EARLIEST_DATE } from '@sonaluna/domain';
-import { useRef } from 'react';
-import { useController } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
@@ -34,6 +34,13 @@ export const BirthDetailsView = ({
   const { t } = useTranslation();
   const scroller = useRef<ScrollerRef>(null);
   const place = useController({ control, name: 'place' });
+  const { errors, submitCount } = useFormState({ control });
+  const hasErrorAtTop = Boolean(errors.birthDate ?? errors.birthTime);
+
+  // On a small phone the button is a screen away from the first fields.
+  useEffect(() => {
+    if (hasErrorAtTop) scroller.current?.scrollTo({ y: 0 });
+  }, [hasErrorAtTop, submitCount]);
 
   return (
     <Screen title={t('birth.title')} hasBack={isEditing} scrollRef={scroller}>

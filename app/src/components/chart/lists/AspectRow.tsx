@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { useChartLabels } from '../../../helpers/hooks/chart/useChartLabels';
+import { useChartVoice } from '../../../helpers/hooks/chart/useChartVoice';
+import { useIsCramped } from '../../../helpers/hooks/chart/useIsCramped';
 import { useLocale } from '../../../helpers/hooks/useLocale';
 import {
   partnerOf,
@@ -10,7 +12,6 @@ import {
   type ChartKind,
   type Subject,
 } from '../../../helpers/wheel/subjects';
-import { useChartVoice } from '../../../helpers/hooks/chart/useChartVoice';
 import { ListRow } from '../../buttons/ListRow';
 import { Row } from '../../layouts/Boxes';
 import { AppText } from '../../typography/AppText';
@@ -26,28 +27,35 @@ type AspectRowProps = {
 };
 
 export const AspectRow = ({ aspect, kind, seenFrom, onChoose }: AspectRowProps) => {
+  const { t } = useTranslation();
   const { wording } = useLocale();
   const labels = useChartLabels();
+  const showsBodies = !useIsCramped();
   const summary = useChartVoice(kind).aspectSummary(aspect);
   const other = partnerOf(aspect, seenFrom ?? aspect.a);
+  const title = seenFrom ? wording.aspectToTitle(aspect.type, other) : labels.title(aspect);
 
   return (
     <ListRow
       leading={
         <Row $gap={3}>
-          {!seenFrom && <Glyph name={aspect.a} size={18} />}
+          {showsBodies && !seenFrom && <Glyph name={aspect.a} size={18} />}
           <Glyph name={aspect.type} size={15} tone={aspectTone(aspect.type)} />
-          <Glyph name={other} size={18} />
+          {showsBodies && <Glyph name={other} size={18} />}
         </Row>
       }
-      title={seenFrom ? wording.aspectToTitle(aspect.type, other) : labels.title(aspect)}
+      title={title}
       subtitle={summary}
       trailing={
         <Orb variant="caption" tone="muted">
           {labels.orb(aspect)}
         </Orb>
       }
-      aria-label={`${labels.spoken(aspect)}. ${summary}`}
+      aria-label={labels.spoken(aspect, [
+        title,
+        summary,
+        `${labels.orb(aspect)} (${t('chart.orb.name')})`,
+      ])}
       onPress={() => onChoose(aspect)}
     />
   );

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { useChartLabels } from '../../../helpers/hooks/chart/useChartLabels';
+import { useIsCramped } from '../../../helpers/hooks/chart/useIsCramped';
 import { useLocale } from '../../../helpers/hooks/useLocale';
 import type { PointSubject } from '../../../helpers/wheel/subjects';
 import { Touchable } from '../../buttons/Touchable';
@@ -11,20 +11,28 @@ import { AppText } from '../../typography/AppText';
 import { Icon } from '../../typography/Icon';
 import { PointMedallion } from '../PointMedallion';
 
-// On a narrower screen, or with larger text, the sign goes under the name.
-const ONE_LINE_WIDTH = 385;
-
 export const PlacementRow = ({ body, onPress }: { body: PointSubject; onPress: () => void }) => {
   const { t } = useTranslation();
   const { wording } = useLocale();
   const labels = useChartLabels();
-  const { width, fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
+  const name = wording.pointName(body.point);
+  const mark = body.retrograde && t('chart.retrograde.mark');
+  const house = body.house && t('chart.houseColumn', { house: body.house });
 
   return (
-    <Line aria-label={labels.spoken(body)} onPress={onPress}>
+    <Line
+      aria-label={labels.spoken(body, [
+        name,
+        `${labels.signs(body)} ${labels.degree(body)}`,
+        mark,
+        house,
+      ])}
+      onPress={onPress}
+    >
       <PointMedallion point={body.point} size={32} />
-      <Cells $isOneLine={width / fontScale >= ONE_LINE_WIDTH}>
-        <Name variant="strong">{wording.pointName(body.point)}</Name>
+      <Cells $isOneLine={!isCramped}>
+        <Name variant="strong">{name}</Name>
         <AppText variant="caption">
           {labels.signs(body)}{' '}
           <AppText variant="caption" tone="muted">
@@ -33,26 +41,21 @@ export const PlacementRow = ({ body, onPress }: { body: PointSubject; onPress: (
         </AppText>
       </Cells>
       <Row $gap={4}>
-        {body.retrograde && <RetrogradeMark />}
-        {body.house && (
+        {mark && (
+          <Tag>
+            <AppText variant="small" tone="primary">
+              {mark}
+            </AppText>
+          </Tag>
+        )}
+        {house && (
           <AppText variant="caption" tone="muted">
-            {t('chart.houseColumn', { house: body.house })}
+            {house}
           </AppText>
         )}
         <Icon name="chevron-right" size={18} tone="muted" />
       </Row>
     </Line>
-  );
-};
-
-const RetrogradeMark = () => {
-  const { t } = useTranslation();
-  return (
-    <Tag>
-      <AppText variant="small" tone="primary">
-        {t('chart.retrograde.mark')}
-      </AppText>
-    </Tag>
   );
 };
 

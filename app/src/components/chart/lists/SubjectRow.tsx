@@ -15,7 +15,6 @@ export const SubjectRow = ({ subject, onChoose }: SubjectRowProps) => {
       leading={<SubjectMedallion subject={subject} size={32} />}
       title={labels.title(subject)}
       subtitle={labels.details(subject)}
-      aria-label={labels.spoken(subject)}
       onPress={() => onChoose(subject)}
     />
   );

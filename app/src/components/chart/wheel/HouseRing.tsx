@@ -51,23 +51,6 @@ export const HouseRing = ({ layout: { at, houses, angles }, highlight }: LayerPr
   );
 };
 
-export const Axes = ({ layout: { at, angles }, highlight }: LayerProps) => {
-  const { colors } = useTheme();
-  return angles.map(({ subject: { point, longitude } }) => {
-    const isChosen = highlight?.chosen.includes(point);
-    return (
-      <G key={point} stroke={colors.primary} opacity={highlight && !isChosen ? 0.55 : 1}>
-        <Path
-          d={spokePath(at, longitude, RADII.hub, RADII.angleEnd)}
-          strokeWidth={isChosen ? 2.6 : 1.4}
-          strokeLinecap="round"
-        />
-        <Path d={spokePath(at, longitude + 180, RADII.hub, RADII.degrees)} strokeWidth={0.8} />
-      </G>
-    );
-  });
-};
-
 type LabelProps = Point & { text: string; tone: Tone; testID?: string };
 
 const Label = ({ x, y, text, tone, testID }: LabelProps) => (

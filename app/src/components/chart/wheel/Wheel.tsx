@@ -9,8 +9,9 @@ import { highlightOf } from '../../../helpers/wheel/highlight';
 import { layOutWheel, subjectAt } from '../../../helpers/wheel/layout';
 import type { Subject, Subjects } from '../../../helpers/wheel/subjects';
 import { AspectLines } from './AspectLines';
+import { Axes } from './Axes';
 import { BodyMarks } from './BodyMarks';
-import { Axes, HouseRing } from './HouseRing';
+import { HouseRing } from './HouseRing';
 import { ZodiacRing } from './ZodiacRing';
 
 type WheelProps = {

@@ -37,7 +37,10 @@ export const toBirthplace = ({ name, region, country, lat, lon, tz }: Place): Bi
   tz,
 });
 
-export const townOf = (placeName: string) => placeName.replace(/,.*/, '');
+export const splitPlaceName = (placeName: string) => {
+  const [town = '', ...area] = placeName.split(', ');
+  return { town, area: listed(...area) };
+};
 
 export const offsetTextOf = (birth: BirthDetails | null) =>
   birth?.utcOffsetMinutes === undefined ? '' : formatUtcOffset(birth.utcOffsetMinutes);

@@ -9,7 +9,14 @@ import { useStores } from '../../../store/StoresContext';
 import { RequestFailure } from '../../http';
 import { isSameBirth } from '../../utils/sameBirth';
 import { useTask } from '../useTask';
-import { BIRTH_FORM, FORM_FIELDS, offsetTextOf, toBirth, toValues } from './birthForm';
+import {
+  BIRTH_FORM,
+  FORM_FIELDS,
+  offsetTextOf,
+  toBirth,
+  toValues,
+  type BirthValues,
+} from './birthForm';
 import { useLeaveQuestion } from './useLeaveQuestion';
 import { formatUtcOffset } from './utcOffset';
 

@@ -14,6 +14,8 @@ import { subjectsOf, type Subject } from '../../wheel/subjects';
 
 const LARGEST_WHEEL = 400;
 const LOWEST_PEEK = 180;
+// The header and the sheet each come this far into the empty space around the wheel.
+const OVERLAP = 6;
 
 /** Keeps the wheel in view above the sheet, and returns to the tapped row when the sheet closes. */
 export const useChartExplorer = (chart: Chart) => {
@@ -43,9 +45,9 @@ export const useChartExplorer = (chart: Chart) => {
     chosen: choice?.chart === chart ? choice.subject : null,
     onChoose,
     wheelSize,
-    peek: Math.max(height - top - wheelSize + 6, LOWEST_PEEK),
+    peek: Math.max(height - top - wheelSize + OVERLAP, LOWEST_PEEK),
     onIntroLayout: ({ nativeEvent }: LayoutChangeEvent) => {
-      offsets.current.wheel = nativeEvent.layout.height + 6;
+      offsets.current.wheel = nativeEvent.layout.height + OVERLAP;
     },
     scroller: {
       ref: scrollView,

@@ -36,23 +36,26 @@ export const useChartLabels = () => {
       : wording.placementTitle(point, sign);
   };
 
+  const remarks = (subject: PointSubject | AspectSubject): Part[] => [
+    subject.kind === 'point' && subject.retrograde && t('chart.retrograde.name'),
+    subject.approximate && t('chart.approximate.name'),
+  ];
+
   const facts = (subject: Subject): Part[] => {
     if (subject.kind === 'house') {
       const { house, sign, start } = subject;
       return [wording.houseName(house), `${wording.signName(sign)} ${formatDegreeInSign(start)}`];
     }
-    const doubt = subject.approximate && t('chart.approximate.name');
     if (subject.kind === 'aspect')
       return [
         `${ASPECT_ANGLES[subject.type]}°`,
         t('chart.orb.value', { orb: orb(subject) }),
-        doubt,
+        ...remarks(subject),
       ];
     return [
       clearDegree(subject),
       subject.house && wording.houseName(subject.house),
-      subject.retrograde && t('chart.retrograde.name'),
-      doubt,
+      ...remarks(subject),
     ];
   };
 
@@ -62,7 +65,9 @@ export const useChartLabels = () => {
     degree: (point: PointSubject) =>
       point.possibleSigns ? `(${clearDegree(point)})` : degree(point),
     details: (subject: Subject) => dotted(facts(subject)),
-    spoken: (subject: Subject) => [title(subject), ...facts(subject)].filter(Boolean).join(', '),
+    /** A row's visible words in their order, for voice control, and then what its marks mean. */
+    spoken: (subject: PointSubject | AspectSubject, visible: Part[]) =>
+      [...visible, ...remarks(subject)].filter(Boolean).join(', '),
     titleWithHouse: (point: PointSubject) =>
       dotted([title(point), point.house && wording.houseName(point.house)]),
     signs: ({ sign, possibleSigns }: PointSubject) => {

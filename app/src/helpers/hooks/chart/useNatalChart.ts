@@ -1,7 +1,7 @@
 import type { HouseSystem } from '@sonaluna/domain';
 
 import { useStores } from '../../../store/StoresContext';
-import { townOf } from '../birth/birthForm';
+import { splitPlaceName } from '../birth/birthForm';
 import { formatUtcOffset } from '../birth/utcOffset';
 import { useBirthLine } from '../useBirthLine';
 import { useDestinations } from '../useDestinations';
@@ -19,7 +19,7 @@ export const useNatalChart = () => {
     birth,
     chart,
     birthLine: describeBirth(
-      { ...birth, placeName: townOf(birth.placeName) },
+      { ...birth, placeName: splitPlaceName(birth.placeName).town },
       formatUtcOffset(chart.utcOffsetMinutes),
     ),
     isPolar: chart.houseSystem !== undefined && chart.houseSystem !== birth.houseSystem,

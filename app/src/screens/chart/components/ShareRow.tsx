@@ -39,7 +39,7 @@ const Line = styled(Touchable)`
 `;
 
 const Name = styled(AppText)`
-  min-width: 118px;
+  min-width: 126px;
 `;
 
 const Meter = styled(Row)`
