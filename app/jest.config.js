@@ -20,9 +20,16 @@ const project = (platform) => {
         { ...babelOptions, configFile: require.resolve('./babel.config') },
       ],
     },
-    // MobX gives React Native an ES module.
-    transformIgnorePatterns: [compiledLibraries.replace('(?!(', '(?!(mobx|'), ...babelPlugins],
+    // MobX gives React Native an ES module, and the sheet has worklets to compile.
+    transformIgnorePatterns: [
+      compiledLibraries.replace('(?!(', '(?!(mobx|@gorhom/bottom-sheet|'),
+      ...babelPlugins,
+    ],
   };
 };
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+};
