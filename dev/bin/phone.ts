@@ -1,3 +1,5 @@
+import { styleText } from 'node:util';
+
 import { renderUnicodeCompact } from 'uqr';
 
 import { lanAddress } from '../expo/lanAddress';
@@ -16,7 +18,10 @@ await launch({
   env: { ...process.env, HOST: host },
   onStarted: async ({ ports }, { url }) => {
     const link = `exp://${await startMetro({ port: ports.metro, host, apiUrl: url })}`;
-    console.log(`\n${renderUnicodeCompact(link, { border: 2 })}`);
+    // Its own colours, because a light terminal would show the code inverted.
+    for (const line of renderUnicodeCompact(link, { border: 2 }).split('\n')) {
+      console.log(styleText(['whiteBright', 'bgBlack'], line));
+    }
     console.log(`Scan this on a phone that has Expo Go and is on the same network: ${link}`);
   },
 });

@@ -7,7 +7,7 @@ import path from 'node:path';
 import { deskClient } from '../desk/client';
 import { fromRoot } from './paths';
 
-type Entry = 'start' | 'live' | 'phone' | 'sonaluna';
+type Entry = 'start' | 'live' | 'sonaluna';
 
 export type ChildStackOptions = { command?: string[]; cwd?: string; env?: NodeJS.ProcessEnv };
 

@@ -55,6 +55,8 @@ export const startStack = async (
       res.set('Cache-Control', 'no-cache').send(framePage(await web.readPage(), desk.url));
     });
     site.use(web.serveFiles);
+  } else {
+    site.get('/', (_req, res) => res.send("Sonaluna's API is in reach. Open the app in Expo Go."));
   }
   return { url, deskUrl: desk.url };
 };
