@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useStores } from '../../../store/StoresContext';
 import { firstDateOf, isCovered, monthOf, type IsoMonth } from '../../calendar/months';
@@ -11,6 +12,13 @@ export const useCalendar = () => {
   const [date, setDate] = useState(today);
   const month = monthOf(date);
   const opened = calendar.month(month);
+
+  // Left open on today, the calendar follows the date, but never in the middle of a note.
+  const lastToday = useRef(today);
+  useEffect(() => {
+    if (date === lastToday.current && !Keyboard.isVisible()) setDate(today);
+    lastToday.current = today;
+  }, [date, today]);
 
   useEffect(() => {
     if (isFocused) void Promise.all([calendar.open(month), notes.dates.open()]);

@@ -4,6 +4,7 @@ import {
   AppText,
   Button,
   Card,
+  Column,
   Crescent,
   Fill,
   ListCard,
@@ -30,16 +31,18 @@ export const CalendarOffer = () => {
   return (
     <>
       <NightCard>
-        <Row $gap={4} $isSpread>
-          <Fill $gap={6}>
-            <AppText variant="overline" tone="gold">
-              {t('premium.title')}
-            </AppText>
-            <AppText variant="hero">{t('calendar.locked.headline')}</AppText>
-          </Fill>
-          <Crescent size={96} hasHalo />
-        </Row>
-        <Button label={t('premium.see')} onPress={go.paywall} />
+        <Column $gap={14}>
+          <Row $gap={4} $isSpread>
+            <Fill $gap={6}>
+              <AppText variant="overline" tone="gold">
+                {t('premium.title')}
+              </AppText>
+              <AppText variant="hero">{t('calendar.locked.headline')}</AppText>
+            </Fill>
+            <Crescent size={96} hasHalo />
+          </Row>
+          <Button label={t('premium.see')} onPress={go.paywall} />
+        </Column>
       </NightCard>
       <Card $gap={14}>
         {OFFERS.map(({ kind, tint, size }) => (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { AppText, Card, Icon, IconButton, Row, Touchable } from '../../../components';
+import { SwipeArea } from '../../../components/transits/SwipeArea';
 import { TOUCH_TARGET } from '../../../constants/theme';
 import { addMonths, isCovered, monthOf, type IsoMonth } from '../../../helpers/calendar/months';
 import { useLocale } from '../../../helpers/hooks/useLocale';
@@ -48,7 +49,9 @@ export const MonthCard = ({ onSelectMonth, ...grid }: MonthCardProps) => {
           />
         ))}
       </Header>
-      <MonthGrid {...grid} onTurn={handleTurn} />
+      <SwipeArea>
+        <MonthGrid {...grid} onTurn={handleTurn} />
+      </SwipeArea>
       <Legend />
       {isPicking && (
         <MonthPicker month={month} onSelect={onSelectMonth} onClose={() => setIsPicking(false)} />

@@ -24,7 +24,7 @@ export const DayTabs = ({ days, index, today, onSelect }: DayTabsProps) => {
           key={date}
           role="tab"
           aria-selected={place === index}
-          aria-label={dates.heading(date)}
+          accessibilityHint={dates.heading(date)}
           onPress={() => onSelect(place)}
         >
           <AppText

@@ -8,6 +8,7 @@ import {
 } from 'react-native-reanimated-carousel';
 
 import { Fill } from '../../../components';
+import { SwipeArea } from '../../../components/transits/SwipeArea';
 import { yieldToScrolling } from '../../../helpers/calendar/swipe';
 import { DayPage } from './DayPage';
 import { DayTabs } from './DayTabs';
@@ -45,7 +46,7 @@ export const WeekPager = ({ days, index, today, onSelectDate }: WeekPagerProps) 
   };
 
   return (
-    <>
+    <SwipeArea>
       <DayTabs days={days} index={index} today={today} onSelect={handleTab} />
       <Carousel
         ref={pager}
@@ -64,6 +65,6 @@ export const WeekPager = ({ days, index, today, onSelectDate }: WeekPagerProps) 
           </Fill>
         )}
       />
-    </>
+    </SwipeArea>
   );
 };
