@@ -29,3 +29,12 @@ export const banner = (config: StackConfig, urls: StackUrls, command: string): s
     '',
     'Ready. Sign-in codes are printed here. Ctrl-C stops everything.',
   ].join('\n');
+
+export const usage = (command: string, dataDir: string): string =>
+  `${command} runs Sonaluna with a local database, inbox and test store.
+It takes no arguments; settings come from the environment, as in PORT=8080 ${command}
+
+  PORT                    3000 by default; the inbox takes the next one
+  DATA_DIR                ${dataDir} by default
+  DEV_AI=local            an open model on this computer writes the readings
+  AI_BASE_URL, AI_MODEL   any OpenAI-compatible server writes them`;

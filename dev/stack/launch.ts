@@ -5,7 +5,7 @@ import { SECOND_MS } from '@sonaluna/domain';
 import { codeIn, type Mail } from '../inbox';
 import { tryPort } from '../listen';
 import type { WebApp } from '../web/types';
-import { banner } from './banner';
+import { banner, usage } from './banner';
 import { readStackConfig, type StackConfig } from './config';
 import { fromRoot } from './paths';
 import { startStack, type StackUrls } from './startStack';
@@ -37,6 +37,12 @@ const onStopRequest = (listener: () => void) => {
 /** Runs the local stack in a terminal until a signal stops it. */
 export const launch = async (options: Launch): Promise<void> => {
   const { command, env = process.env, dataDir = fromRoot('.data') } = options;
+  const [argument] = process.argv.slice(2);
+  if (argument) {
+    console.log(usage(command, dataDir));
+    process.exit(['--help', '-h'].includes(argument) ? 0 : 1);
+  }
+
   const stopSteps: (() => Promise<unknown>)[] = [];
   let isStopping = false;
 

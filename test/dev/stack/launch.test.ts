@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { listen } from '../../../dev/listen';
-import { startChildStack } from '../../../dev/stack/child';
+import { sourceCommand, startChildStack } from '../../../dev/stack/child';
 import { apiClient } from '../../support/clients';
 import { signInOnStack } from '../../support/stackAccount';
 import { tempFolder } from '../../support/tempFolder';
@@ -47,4 +47,9 @@ it('says that a port is taken before it does anything slow', async () => {
   await expect(startChildStack({ env: { PORT: String(port) } })).rejects.toThrow(
     `did not start:\nPort ${port} is in use.`,
   );
+});
+
+it('explains its settings when given an argument that it would otherwise ignore', async () => {
+  const command = [...sourceCommand('sonaluna'), '--port', '8080'];
+  await expect(startChildStack({ command })).rejects.toThrow('as in PORT=8080 sonaluna');
 });
