@@ -1,5 +1,6 @@
 import {
   type Characters,
+  COMMON_WORD_COST,
   LONGEST_CHINESE_WORD,
   packChineseWord,
 } from '../../server/src/privacy/lexicon/chinese';
@@ -8,8 +9,10 @@ import { ownSet } from './sources';
 
 // Newspapers, which the counts come from, seldom mention what people dream of.
 const DEAREST_HEADWORD = 13;
-const DEAREST_FIGURE = 10;
-const COMMON_IN_NAMES = 6.6;
+
+const COMMON_IN_NAMES = 6.9;
+const LEEWAY_AFTER_SURNAME = 1.3;
+const EVERYDAY_COUNT = 700;
 const NOUN = /^n/;
 const NAME = /^nr/;
 
@@ -20,6 +23,7 @@ export const buildChineseLexicon = (
   { surnames, givenNames }: Characters,
 ): Map<string, number> => {
   const figures = ownSet('figures.zh');
+  const foreignNames = ownSet('foreign-names.zh');
   const people = new Set(headwords.filter(({ isPerson }) => isPerson).map(({ word }) => word));
   const known = new Set(headwords.filter(({ isPerson }) => !isPerson).map(({ word }) => word));
   const total = counted.reduce((sum, { count }) => sum + count, 0);
@@ -28,15 +32,21 @@ export const buildChineseLexicon = (
   const hasShapeOfName = ([first = '', second = '', third]: string) => {
     if (third) return false;
     if ('小老阿'.includes(first) && isCommon(surnames[second])) return true;
-    return ('小阿'.includes(first) || isCommon(surnames[first])) && isCommon(givenNames[second]);
+    const opensName =
+      '小阿'.includes(first) || isCommon(surnames[first]) || isCommon(givenNames[first]);
+    const leeway = isCommon(surnames[first]) ? LEEWAY_AFTER_SURNAME : 0;
+    return opensName && isCommon((givenNames[second] ?? Infinity) - leeway);
   };
   const isName = ({ word, tag }: CountedWord) =>
-    word.length > 1 &&
-    !known.has(word) &&
-    (NAME.test(tag) || people.has(word) || (NOUN.test(tag) && hasShapeOfName(word)));
+    foreignNames.has(word) ||
+    (word.length > 1 &&
+      !known.has(word) &&
+      (NAME.test(tag) || people.has(word) || hasShapeOfName(word)));
 
   const uncounted = [...known, ...figures].map((word) => ({ word, count: 1, tag: 'n' }));
-  const words = [...uncounted, ...counted.filter((entry) => !isName(entry))];
+  const words = [...uncounted, ...counted].filter(
+    (entry) => figures.has(entry.word) || !isName(entry),
+  );
 
   return new Map(
     words
@@ -45,9 +55,11 @@ export const buildChineseLexicon = (
         const cost = Math.min(
           Math.log(total / count),
           known.has(word) && word.length > 1 ? DEAREST_HEADWORD : Infinity,
-          figures.has(word) ? DEAREST_FIGURE : Infinity,
+          figures.has(word) ? COMMON_WORD_COST : Infinity,
         );
-        const mayBeName = NOUN.test(tag) && hasShapeOfName(word) && !figures.has(word);
+        const isAvailable =
+          count < EVERYDAY_COUNT || (NOUN.test(tag) && word.charAt(0) in surnames);
+        const mayBeName = isAvailable && hasShapeOfName(word) && !figures.has(word);
         return [word, packChineseWord({ cost, mayBeName })];
       }),
   );

@@ -33,7 +33,10 @@ export const buildCharacters = (headwords: Headword[], counted: CountedWord[]): 
     counted.filter(({ word, tag }) => tag === wanted && !common.has(word)).map(({ word }) => word);
   const fullNames = tagged('nr').filter((word) => word.length === 3 && word.charAt(0) in surnames);
   const [commonest = '', others = ''] = ownList('given-names.zh');
-  const foreign = mix({ items: [...tagged('nrt').join('')], weight: 1 });
+  const foreign = mix(
+    { items: [...tagged('nrt').join('')], weight: 0.7 },
+    { items: [...ownList('foreign-names.zh').join('')], weight: 0.3 },
+  );
 
   const inUse = new Set(headwords.flatMap(({ word }) => (word.length > 1 ? [...word] : [])));
   const variants = headwords.filter(

@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 
+import { popularFirstNames } from './latinNames';
+import { readPlaces } from './places';
 import { sourceFile, sourceModule } from './sources';
 
 type CedictRow = [
@@ -13,10 +15,16 @@ export type Headword = { word: string; traditional: string; isProper: boolean; i
 export type CountedWord = { word: string; count: number; tag: string };
 
 const ONLY_HAN = /^[一-鿿]+$/;
-const PERSON_GLOSS = /\(name\)|\((?:c\. )?\d{3,4}-|(?:given|male|female) name|^surname/;
+// Counties count with people: a dream that says 罗平 hardly means the one in Yunnan.
+const PERSON_GLOSS = /\bname\b(?! (?:of|for))|\((?:c\. )?\d{3,4}[-–]|surname|\b[Cc]ounty\b(?!-)/;
 
 export const readCedict = async (): Promise<Headword[]> => {
   const cedict = await sourceModule<{ default: { all: CedictRow[] } }>('cc-cedict/data/all.js');
+  const { places } = await readPlaces();
+  const firstNames = new Set(popularFirstNames('en'));
+  const namesPerson = (gloss = '') =>
+    PERSON_GLOSS.test(gloss) ||
+    (firstNames.has(gloss.toLowerCase()) && !places.has(gloss.toLowerCase()));
   return cedict.default.all
     .filter(([, word]) => ONLY_HAN.test(word))
     .map(([traditional, word, pinyin, gloss]) => {
@@ -25,7 +33,7 @@ export const readCedict = async (): Promise<Headword[]> => {
         word,
         traditional,
         isProper,
-        isPerson: isProper && PERSON_GLOSS.test([gloss].flat()[0] ?? ''),
+        isPerson: isProper && namesPerson([gloss].flat()[0]),
       };
     });
 };

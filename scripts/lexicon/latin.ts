@@ -22,7 +22,7 @@ const EVERYDAY_WORDS = 20_000;
 
 export const buildLatinLexicon = async (language: LatinLanguage): Promise<Map<string, number>> => {
   const { words, verbs } = await readSpelling(...DICTIONARIES[language]);
-  const places = await readPlaces();
+  const { places, famous } = await readPlaces();
   const spoken = rankedList(language, 'commonWords');
   const frequent = new Set(spoken.slice(0, FREQUENT_WORDS).filter((word) => words.has(word)));
   const everyday = new Set(spoken.slice(0, EVERYDAY_WORDS).filter((word) => words.has(word)));
@@ -30,10 +30,17 @@ export const buildLatinLexicon = async (language: LatinLanguage): Promise<Map<st
   const translated = new Set(rankedList(language === 'en' ? 'es' : 'en', 'commonWords'));
   const slang = spoken.slice(0, EVERYDAY_WORDS).filter((word) => !translated.has(word));
   const popular = popularFirstNames(language);
+  const ownNames = ownList('given-names.latin');
+  const plainWords = ownList(`plain-words.${language}`);
+  const wordNames = ownList(`word-names.${language}`);
+  const doubtful = new Set([...wordNames, ...plainWords, ...frequent]);
+  const sureNames = [...popular, ...ownNames].filter((name) => !doubtful.has(name));
 
   const { mark, senseOf, pack } = createSenses();
+  const isName = (word: string) => senseOf(word) === 'name';
   const isWord = (word: string) => words.has(word);
   const isNoWord = (word: string) => !words.has(word);
+  const isUncommon = (word: string) => !everyday.has(word);
   const isUnmistakable = (word: string) => isNoWord(word) && word.length >= UNMISTAKABLE_LENGTH;
   const familiar = (list: string[]) => list.flatMap((word) => familiarForms(word, language));
 
@@ -43,18 +50,32 @@ export const buildLatinLexicon = async (language: LatinLanguage): Promise<Map<st
   mark([...anyFirstName(), ...anySurname()], 'rareName', isNoWord);
   mark([...anyFirstName(), ...commonSurnames(language)], 'mostlyWord', isWord);
   mark([...anyFirstName(), ...LATIN_LANGUAGES.flatMap(commonSurnames)], 'name', isUnmistakable);
-  if (language === 'pt') mark(familiar(popular), 'wordOrName', (word) => !everyday.has(word));
-  mark(familiar(popular), 'name', isUnmistakable);
-  mark(ownList('given-names.latin'), 'wordOrName', (word) => !frequent.has(word));
-  mark(ownList('given-names.latin'), 'name', isNoWord);
-  mark(ownList('surnames.latin'), 'rareName', isWord);
+  if (language === 'pt') {
+    // This dictionary holds names in lower case too, so being in it proves little.
+    mark(commonSurnames(language), 'rareName', isUncommon);
+    mark(
+      familiar(sureNames),
+      'name',
+      (word) => !everyday.has(word) || (/[aeo]zinh[ao]$/.test(word) && !frequent.has(word)),
+    );
+  }
+  mark(familiar(popular), 'rareName', isUnmistakable);
+  mark(familiar(sureNames), 'name', isUnmistakable);
+  mark(places, 'rareName', isName);
+  mark(ownNames, 'wordOrName', (word) => !frequent.has(word));
+  mark(ownNames, 'name', language === 'pt' ? isUncommon : isNoWord);
+  mark([...ownList('surnames.latin'), ...ownList('nicknames.latin')], 'rareName', isWord);
   mark(popular, 'name', (word) => language === 'en' || !frequent.has(word));
-  mark(ownList(`plain-words.${language}`), 'mostlyWord', (word) => senseOf(word) === 'name');
-  mark(ownList(`plain-words.${language}`), 'word', (word) => senseOf(word) !== 'mostlyWord');
+  mark(famous, 'rareName', (word) => isName(word) && !ownNames.includes(word));
+  mark(plainWords, 'mostlyWord', isName);
+  mark(plainWords, 'word', (word) => senseOf(word) !== 'mostlyWord');
   mark(ownList('figures.latin'), 'figure');
-  mark(ownList(`word-names.${language}`), 'wordOrName');
+  mark(ownList('namesakes.latin'), 'figureOrName');
+  mark(wordNames, 'wordOrName');
 
   return pack((word) => ({
+    isWord: words.has(word),
+    isEveryday: everyday.has(word),
     isVerb: verbs.has(word),
     isPlace: places.has(word),
     isFrequent: frequent.has(word),

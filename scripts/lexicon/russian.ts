@@ -5,10 +5,9 @@ import { decline, familiarForms } from './russianForms';
 import { createSenses, UNMISTAKABLE_LENGTH } from './senses';
 import { ownList } from './sources';
 
-const SURNAME_ENDING = /(?:[ое]в|[иы]н)(?:а|у|ой|ым|е|ы|ых)?$|[сц]к(?:ий|ая|ого|ой|ую|им|ому)$/;
-
 const readDictionary = async () => {
   const words = new Set<string>();
+  const possessives = new Set<string>();
   const names = new Set<string>();
   const places = new Set<string>();
   const verbs = new Set<string>();
@@ -18,15 +17,16 @@ const readDictionary = async () => {
       if (tags.includes('Geox')) places.add(word.replaceAll('-', ' '));
       else if (word.includes('-')) continue;
       else if (/Name|Surn|Patr/.test(tags)) names.add(word);
+      else if (tags.includes('Poss')) possessives.add(word);
       else words.add(word);
       if (/^VERB.*(?:past|3per)/.test(tags)) verbs.add(word);
     }
   });
-  return { words, names, places, verbs };
+  return { words, possessives, names, places, verbs };
 };
 
 export const buildRussianLexicon = async (): Promise<Map<string, number>> => {
-  const { words, names, places, verbs } = await readDictionary();
+  const { words, possessives, names, places, verbs } = await readDictionary();
   const popular = ownList('given-names.ru');
   for (const name of fakerNames('first_name', ['ru']).map(fold).flatMap(decline)) names.add(name);
 
@@ -34,8 +34,8 @@ export const buildRussianLexicon = async (): Promise<Map<string, number>> => {
   const isNoWord = (word: string) => !words.has(word);
 
   mark(places, 'unknown');
-  mark(words, 'word');
-  mark(names, 'mostlyWord', (word) => SURNAME_ENDING.test(word));
+  mark([...words, ...possessives], 'word');
+  mark(names, 'mostlyWord');
   mark(names, 'rareName', isNoWord);
   mark(
     names,
@@ -50,6 +50,9 @@ export const buildRussianLexicon = async (): Promise<Map<string, number>> => {
   mark(ownList('word-names.ru'), 'wordOrName');
 
   return pack((word) => ({
+    isWord: words.has(word),
+    // No source ranks Russian words by use.
+    isEveryday: words.has(word),
     isVerb: verbs.has(word),
     isPlace: places.has(word),
     isFrequent: false,

@@ -26,12 +26,14 @@ const FINDERS: Finder[] = [
   findNames,
 ];
 
-const findDetails = (typed: string): Finding[] => {
-  const folded = fold(typed);
-  return FINDERS.reduce<Finding[]>(
-    (found, find) => [...found, ...find(blankOut(folded, found), blankOut(typed, found))],
-    [],
-  );
+const findDetails = (clean: string): Finding[] => {
+  let [folded, typed] = [fold(clean), clean];
+  let latest: Finding[] = [];
+  return FINDERS.flatMap((find) => {
+    [folded, typed] = [blankOut(folded, latest), blankOut(typed, latest)];
+    latest = find(folded, typed);
+    return latest;
+  });
 };
 
 export const filterDream = ({ text, locale, hide = [] }: DreamPreviewRequest): DreamPreview => {
@@ -40,19 +42,22 @@ export const filterDream = ({ text, locale, hide = [] }: DreamPreviewRequest): D
   const placeholderFor = createPlaceholders(locale);
 
   const hidden = mergeSpans([...details, ...findChosenWords(clean.text, hide, details)]).map(
-    (finding) => ({
-      ...clean.toOriginal(finding),
-      kind: finding.kind,
-      placeholder: placeholderFor(finding),
-    }),
+    (finding) => {
+      const { start, end } = clean.toOriginal(finding);
+      return { start, end, kind: finding.kind, placeholder: placeholderFor(finding) };
+    },
   );
   return { text: replaceSpans(text, hidden, (span) => span.placeholder), hidden };
 };
 
-const EVERY_KIND_OF_DETAIL =
-  'Rose met Anna, Катя and 王小明 at 12 Oak Street: a@example.com, example.com, @anna, 555 010 0199';
+const LATIN_SAMPLE =
+  'Rose met Anna at 12 Oak Street: a@example.com, example.com, @anna, 555 0199. ';
+const WARM_UP_REPEATS = 20;
 
 /** Reads the word lists and compiles the patterns, so that the first dream does not wait. */
 export const loadFilter = (): void => {
-  filterDream({ text: EVERY_KIND_OF_DETAIL, locale: DEFAULT_LOCALE });
+  // The engine compiles each pattern twice: for Latin-1 text, and for any other.
+  for (const sample of [LATIN_SAMPLE, `${LATIN_SAMPLE}Катя и 王小明在海边。`]) {
+    filterDream({ text: sample.repeat(WARM_UP_REPEATS), locale: DEFAULT_LOCALE });
+  }
 };

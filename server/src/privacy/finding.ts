@@ -7,7 +7,7 @@ export type Finding = Span & { kind: HiddenKind; identity: string };
 
 export const findingAt = (text: string, span: Span, kind: HiddenKind): Finding => {
   const detail = text.slice(span.start, span.end);
-  return { ...span, kind, identity: detail.replace(/[ ().-]/g, '') };
+  return { start: span.start, end: span.end, kind, identity: detail.replace(/[ ().-]/g, '') };
 };
 
 /** A pattern that needs context around the detail marks the detail as its closing group. */

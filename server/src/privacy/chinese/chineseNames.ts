@@ -1,41 +1,54 @@
 import type { Mention } from '../names/people';
 import { type Span, spanOf } from '../text/spans';
-import { supportAfter, supportBefore } from './context';
-import { LONGEST_SHAPE, nameShapes, type Shape } from './nameShapes';
-import { HAN_RUN, type Reading, segment, simplify } from './segment';
+import { readSupport } from './context';
+import { isPlainPair, offerNames } from './nameShapes';
+import { createSegmenter, simplify } from './segment';
 
-type NameReading = Reading & { shape: Shape };
+const HAN_RUN = /\p{Script=Han}{2,}/gu;
 
-/** How much cheaper a name becomes once the text has used it elsewhere. */
-const SUPPORT_OF_REPEAT = 6;
-
-const readNames = (text: string, run: Span, met: ReadonlySet<string>): NameReading[] => {
-  const namesAt = (start: number): NameReading[] => {
-    const shapes = nameShapes(text.slice(start, Math.min(run.end, start + LONGEST_SHAPE)));
-    const before = shapes.length > 0 ? supportBefore(text, start) : 0;
-    return shapes.map((shape) => {
-      const end = start + shape.name.length + (shape.title?.length ?? 0);
-      const repeat = met.has(shape.name) ? SUPPORT_OF_REPEAT : 0;
-      return { start, end, shape, cost: shape.cost - before - supportAfter(text, end) - repeat };
-    });
-  };
-  return segment(text, run, namesAt).filter((reading) => 'shape' in reading);
-};
+/** How much cheaper a two-character name becomes once the text has used it elsewhere. */
+const SUPPORT_OF_REPEAT = 5;
 
 /** Chinese has no capitals, so a name is whatever reads more plausibly as one than as words. */
-export const findChineseNames = (clean: string): Mention[] => {
-  const text = simplify(clean);
-  const runs = [...text.matchAll(HAN_RUN)].map((match) => ({
-    match,
-    names: readNames(text, spanOf(match), new Set()),
-  }));
-  const met = new Set(
-    runs
-      .flatMap(({ names }) => names.flatMap(({ shape }) => [shape.name, ...shape.parts]))
-      .filter((name) => name.length > 1),
-  );
+export const findChineseNames = (folded: string): Mention[] => {
+  const text = simplify(folded);
+  const runs = Array.from(text.matchAll(HAN_RUN), spanOf);
+  if (runs.length === 0) return [];
+  const supportFor = readSupport(text);
 
-  return runs
-    .flatMap(({ match, names }) => (met.size > 0 ? readNames(text, spanOf(match), met) : names))
-    .map(({ start, shape }) => ({ start, end: start + shape.name.length, parts: shape.parts }));
+  const isRepeat = new Uint8Array(text.length);
+
+  const segment = createSegmenter<number>(text, (start, offer) =>
+    offerNames(text, start, (length, cost, surnameLength = 0) => {
+      if (cost === Infinity || (length === 2 && !isRepeat[start] && isPlainPair(text, start)))
+        return;
+      const repeat = length === 2 && isRepeat[start] ? SUPPORT_OF_REPEAT : 0;
+      offer(length, cost - supportFor(start, start + length) - repeat, surnameLength);
+    }),
+  );
+  const namesIn = (run: Span): Mention[] =>
+    segment(run)
+      .filter(({ tag }) => tag !== undefined)
+      .map(({ start, end, tag: surnameLength = 0 }) => {
+        const parts = [
+          text.slice(start + surnameLength, end),
+          text.slice(start, start + surnameLength),
+        ];
+        return { start, end, parts: parts.filter(Boolean) };
+      });
+
+  const firstReading = runs.map((run) => ({ run, names: namesIn(run) }));
+  const met = new Set<string>();
+  for (const { start, end, parts } of firstReading.flatMap(({ names }) => names)) {
+    met.add(text.slice(start, end)).add(parts[0] ?? '');
+  }
+  const openings = new Set(Array.from(met, (name) => name.charCodeAt(0)));
+
+  return firstReading.flatMap(({ run, names }) => {
+    for (let at = run.start; at < run.end; at += 1) {
+      if (openings.has(text.charCodeAt(at)) && met.has(text.slice(at, at + 2))) isRepeat[at] = 1;
+    }
+    for (const { start, end } of names) isRepeat.fill(0, start, end);
+    return isRepeat.subarray(run.start, run.end).includes(1) ? namesIn(run) : names;
+  });
 };

@@ -1,51 +1,54 @@
 import { characters, LONGEST_CHINESE_WORD, lookUpChinese } from '../lexicon/chinese';
 import type { Span } from '../text/spans';
 
-/** One way to read some characters. */
-export type Reading = Span & { cost: number };
+/** Proposes to read the next `length` characters as one word. */
+type Offer<Tag> = (length: number, cost: number, tag?: Tag) => void;
 
 const UNKNOWN_CHARACTER_COST = 17;
 
-export const HAN_RUN = /\p{Script=Han}+/gu;
-
 /** Every character keeps its position. */
-export const simplify = (text: string): string =>
-  text.replace(/[一-鿿]/g, (character) => characters().simplified[character] ?? character);
-
-const wordsAt = (text: string, start: number, limit: number): Reading[] => {
-  const width = (text.codePointAt(start) ?? 0) > 0xffff ? 2 : 1;
-  const words = [{ start, end: start + width, cost: UNKNOWN_CHARACTER_COST }];
-  for (let end = start + 1; end <= Math.min(limit, start + LONGEST_CHINESE_WORD); end += 1) {
-    const word = lookUpChinese(text.slice(start, end));
-    if (word) words.push({ start, end, cost: word.cost });
-  }
-  return words;
+export const simplify = (text: string): string => {
+  const { traditional, simplified } = characters();
+  return text.replace(traditional, (character) => simplified.get(character) ?? character);
 };
 
-/** Splits a run of simplified characters into its likeliest words, and names if any are offered. */
-export const segment = <Name extends Reading = never>(
+/**
+ * Makes a function that splits a run of simplified characters the cheapest way, into words of the
+ * lexicon and whatever `offerMore` proposes at each position.
+ */
+export const createSegmenter = <Tag>(
   text: string,
-  run: Span,
-  namesAt: (start: number) => Name[] = () => [],
-): (Reading | Name)[] => {
-  const best: { total: number; last?: Reading }[] = [{ total: 0 }];
-  for (let start = run.start; start < run.end; start += 1) {
-    const soFar = best[start - run.start];
-    if (!soFar) continue;
-    for (const last of [...wordsAt(text, start, run.end), ...namesAt(start)]) {
-      const total = soFar.total + last.cost;
-      if (total < (best[last.end - run.start]?.total ?? Infinity))
-        best[last.end - run.start] = { total, last };
-    }
-  }
+  offerMore?: (start: number, offer: Offer<Tag>) => void,
+) => {
+  // For each position, the cheapest reading that ends there.
+  const totals = new Float64Array(text.length + 1);
+  const lastLengths = new Uint8Array(text.length + 1);
+  const lastTags = new Array<Tag | undefined>(text.length + 1);
+  let [start, limit] = [0, 0];
 
-  const readings: Reading[] = [];
-  for (
-    let step = best[run.end - run.start]?.last;
-    step;
-    step = best[step.start - run.start]?.last
-  ) {
-    readings.push(step);
-  }
-  return readings.reverse();
+  const offer: Offer<Tag> = (length, cost, tag) => {
+    const end = start + length;
+    const total = (totals[start] ?? Infinity) + cost;
+    if (end > limit || total >= (totals[end] ?? 0)) return;
+    totals[end] = total;
+    lastLengths[end] = length;
+    lastTags[end] = tag;
+  };
+
+  return (run: Span): (Span & { tag?: Tag })[] => {
+    totals.fill(Infinity, run.start, run.end + 1)[run.start] = 0;
+    for (start = run.start, limit = run.end; start < limit; start += 1) {
+      offer((text.codePointAt(start) ?? 0) > 0xffff ? 2 : 1, UNKNOWN_CHARACTER_COST);
+      for (let length = 1; length <= Math.min(limit - start, LONGEST_CHINESE_WORD); length += 1) {
+        offer(length, lookUpChinese(text, start, start + length)?.cost ?? Infinity);
+      }
+      offerMore?.(start, offer);
+    }
+
+    const words = [];
+    for (let end = run.end; end > run.start; end -= lastLengths[end] || 1) {
+      words.push({ start: end - (lastLengths[end] || 1), end, tag: lastTags[end] });
+    }
+    return words.reverse();
+  };
 };

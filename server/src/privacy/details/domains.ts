@@ -2,7 +2,7 @@ import { anyOf } from '../text/patterns';
 
 export const LABEL = '[a-zа-я0-9][a-zа-я0-9-]{0,62}';
 
-const DOT_WORD = anyOf('dot punto ponto точка тчк');
+const DOT_WORD = anyOf('dot punto ponto точка тчк дот');
 export const SPOKEN_DOT = `(?: ${DOT_WORD} | ?[[({] ?(?:${DOT_WORD}|\\.) ?[\\])}] ?| ?点 ?)`;
 
 export const COMMON_ENDING = anyOf(`

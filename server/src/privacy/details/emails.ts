@@ -1,9 +1,11 @@
-import { type Finding, findMatches } from '../finding';
-import { anyOf, WORD_END } from '../text/patterns';
+import { type Finding, findingAt, findMatches } from '../finding';
+import { anyOf, WORD_END, WORD_START } from '../text/patterns';
+import { spanOf } from '../text/spans';
 import { COMMON_ENDING, LABEL, SPOKEN_DOT } from './domains';
+import { isFrequentWord, isOrdinaryWord } from './ordinaryWords';
 
 const PROVIDER = anyOf(`
-  gmail googlemail hotmail outlook yahoo icloud protonmail aol gmx yandex rambler uol foxmail
+  gmail googlemail hotmail outlook yahoo icloud protonmail aol gmx yandex rambler uol foxmail qq
   яндекс яндексе гмейл гмайл джимейл мейл мэйл майл рамблер
 `);
 
@@ -14,20 +16,37 @@ const SPOKEN_JOINT = `(?:${SPOKEN_DOT}| ?${anyOf(`
 `)} ?)`;
 const LOCAL = `(?<![a-zа-я0-9_])${LOCAL_PIECE}(?:${SPOKEN_JOINT}${LOCAL_PIECE}){0,3}(?: \\d{1,4})?`;
 
-const AT_WORD = anyOf('at arroba собака собачка 艾特');
-const SURE_AT = `(?: ?[[({<] ?(?:${AT_WORD}|@) ?[\\])}>] ?| ?(?:@|艾特) ?| arroba )`;
-// "At" and «собака» (dog) are everyday words, so what follows them must look like a mail host.
-const DOUBTFUL_AT = ` ${AT_WORD} `;
-
 const DOT = `(?:\\.| \\. ?|${SPOKEN_DOT})`;
-const hostEndingIn = (ending: string) => `(?:${LABEL}${DOT}){1,4}${ending}${WORD_END}`;
-const PROVIDER_HOST = `${PROVIDER}(?:[., ]{1,2}${anyOf('com ru br mx ру ком')}){0,2}${WORD_END}`;
+const AT_WORD = anyOf('at arroba собака собачка эт 艾特');
+const AT_SIGN = `(?: ?[[({<] ?(?:${AT_WORD}|@) ?[\\])}>] ?| ?(?:@|艾特) ?|#|_at_)`;
 
-const WRITTEN = new RegExp(`${LOCAL}@${LABEL}(?:${DOT}${LABEL}){1,5}`, 'g');
-const SPOKEN = new RegExp(
-  `${LOCAL}(?:${SURE_AT}|${DOUBTFUL_AT})(?:${hostEndingIn(COMMON_ENDING)}|${PROVIDER_HOST})`,
+const COMMON_HOST = `(?:${LABEL}${DOT}){1,4}${COMMON_ENDING}${WORD_END}`;
+const PROVIDER_HOST = `${PROVIDER}(?:(?:${DOT}|[., ] ?)${anyOf('com ru br mx ру ком')}){1,2}${WORD_END}`;
+const SPOKEN_HOST = `(?!(?:the|a|one|that) )(?:${LABEL} )??(?:${LABEL}${SPOKEN_DOT}){1,4}${COMMON_ENDING}${WORD_END}`;
+
+const CERTAIN = [
+  `${LOCAL}(?:@${LABEL}(?:${DOT}${LABEL}){1,5}|@[a-z]+${WORD_END}|${AT_SIGN}(?:${COMMON_HOST}|${PROVIDER_HOST}))`,
+  `${LOCAL} ${AT_WORD} (?:${SPOKEN_HOST}|${PROVIDER_HOST})`,
+  `[一-鿿]{1,3}@${COMMON_HOST}`,
+].map((source) => new RegExp(source, 'g'));
+
+// "At" and «собака» (dog) are everyday words: "I looked at example.com" holds no address.
+const DOUBTFUL = new RegExp(
+  `(?<local>${LOCAL})(?: ${AT_WORD} (?:(?<site>${COMMON_HOST})|${LABEL}(?:${SPOKEN_DOT}${LABEL}){1,4}|${PROVIDER}${WORD_END})| arroba ${LABEL})`,
   'g',
 );
+const HAS_AT = new RegExp(`[@#]|艾特|${WORD_START}${AT_WORD}${WORD_END}`);
 
-export const findEmails = (text: string): Finding[] =>
-  [WRITTEN, SPOKEN].flatMap((pattern) => findMatches(text, pattern, 'email'));
+const isLikely = ({ groups: { local = '', site } = {} }: RegExpExecArray) =>
+  site
+    ? !isFrequentWord(local) && !(isOrdinaryWord(local) && /(?:ed|ing)$/.test(local))
+    : !isOrdinaryWord(local);
+
+export const findEmails = (text: string): Finding[] => {
+  if (!HAS_AT.test(text)) return [];
+  const likely = [...text.matchAll(DOUBTFUL)].filter(isLikely);
+  return [
+    ...CERTAIN.flatMap((pattern) => findMatches(text, pattern, 'email')),
+    ...likely.map((match) => findingAt(text, spanOf(match), 'email')),
+  ];
+};

@@ -18,7 +18,7 @@ const SERVICE = anyOf(`
   username handle login nick usuario perfil ник логин аккаунт инста инсте инсту инстаграме телеграм
   телеграме телега телеге телегу тг вк 微信 微信号 微博 抖音 抖音号 小红书 账号 用户名
 `);
-const LINKING = `(?: ?${anyOf('is was as name id es era e dele dela como 是 叫 为 : -')}){0,2} ?"?`;
+const LINKING = `(?: ?${anyOf('is was as name id es era e dele dela como 是 叫 为 : , -')}){0,2} ?"?`;
 const AFTER_SERVICE = new RegExp(
   `${WORD_START}${SERVICE}(?:(?<![a-zа-я])|${WORD_END})${LINKING}${WORD_START}(?<detail>(?=[a-z_])${NICK})`,
   'g',

@@ -5,3 +5,6 @@ const entriesOf = (folded: string) =>
 
 export const isOrdinaryWord = (folded: string): boolean =>
   entriesOf(folded).some(({ sense }) => !['unknown', 'rareName', 'name'].includes(sense));
+
+export const isFrequentWord = (folded: string): boolean =>
+  entriesOf(folded).some(({ isFrequent, sense }) => isFrequent && sense !== 'name');

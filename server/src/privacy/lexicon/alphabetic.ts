@@ -5,12 +5,14 @@ export const LATIN_LANGUAGES = ['en', 'es', 'pt'] as const;
 export type LatinLanguage = (typeof LATIN_LANGUAGES)[number];
 export type Language = LatinLanguage | 'ru';
 
+// The data files store a sense as its position here.
 const SENSES = [
   'unknown',
   /** stairs */
   'word',
   /** Moon, Monday, Santa Claus */
   'figure',
+
   /** baker, river */
   'mostlyWord',
   /** rose, hope */
@@ -19,15 +21,23 @@ const SENSES = [
   'rareName',
   /** Anna */
   'name',
+  /** Jesús, Krishna */
+  'figureOrName',
 ] as const;
 export type Sense = (typeof SENSES)[number];
 
-export type Entry = { sense: Sense; isVerb: boolean; isPlace: boolean; isFrequent: boolean };
+// Stored as one bit each, above the three bits of the sense.
+const TRAITS = { isVerb: 8, isPlace: 16, isFrequent: 32, isEveryday: 64, isWord: 128 };
+type Trait = keyof typeof TRAITS;
 
-const [VERB, PLACE, FREQUENT] = [8, 16, 32];
+/** `isWord`, `isEveryday` and `isFrequent` are ever smaller circles of the dictionary. */
+export type Entry = { sense: Sense } & Record<Trait, boolean>;
 
-export const packEntry = ({ sense, isVerb, isPlace, isFrequent }: Entry): number =>
-  SENSES.indexOf(sense) + (isVerb ? VERB : 0) + (isPlace ? PLACE : 0) + (isFrequent ? FREQUENT : 0);
+export const packEntry = (entry: Entry): number =>
+  Object.entries(TRAITS).reduce(
+    (packed, [trait, bit]) => packed + (entry[trait as Trait] ? bit : 0),
+    SENSES.indexOf(entry.sense),
+  );
 
 const graphs = once((): Record<Language, WordGraph> => ({
   en: readWordGraph('en'),
@@ -40,9 +50,11 @@ const graphs = once((): Record<Language, WordGraph> => ({
 export const lookUp = (folded: string, language: Language): Entry => {
   const packed = graphs()[language](folded);
   return {
-    sense: SENSES[packed % VERB] ?? 'unknown',
-    isVerb: (packed & VERB) > 0,
-    isPlace: (packed & PLACE) > 0,
-    isFrequent: (packed & FREQUENT) > 0,
+    sense: SENSES[packed & 7] ?? 'unknown',
+    isVerb: (packed & TRAITS.isVerb) > 0,
+    isPlace: (packed & TRAITS.isPlace) > 0,
+    isFrequent: (packed & TRAITS.isFrequent) > 0,
+    isEveryday: (packed & TRAITS.isEveryday) > 0,
+    isWord: (packed & TRAITS.isWord) > 0,
   };
 };

@@ -3,8 +3,10 @@ import { brotliDecompressSync } from 'node:zlib';
 
 import { dataFile } from '../../paths';
 
-/** The number stored with a word, or 0 for a word that is not there. */
-export type WordGraph = (word: string) => number;
+/** The number stored with a word, or with a stretch of a text; 0 if it is not there. */
+export type WordGraph = (text: string, start?: number, end?: number) => number;
+
+const NO_NODE = -1;
 
 /**
  * Words that share their beginnings and endings, so that millions of forms fit in megabytes.
@@ -15,25 +17,30 @@ export const openWordGraph = (cells: Uint32Array): WordGraph => {
   const letters = cells.subarray(0, cells.length / 2);
   const targets = cells.subarray(cells.length / 2);
 
-  const follow = (node: number, letter: number): number | undefined => {
+  const follow = (node: number, letter: number): number => {
     let low = node + 1;
     let high = node + (letters[node] ?? 0);
     while (low <= high) {
       const middle = (low + high) >>> 1;
       const found = letters[middle] ?? 0;
-      if (found === letter) return targets[middle];
+      if (found === letter) return targets[middle] ?? NO_NODE;
       if (found < letter) low = middle + 1;
       else high = middle - 1;
     }
-    return undefined;
+    return NO_NODE;
   };
 
-  return (word) => {
-    let node: number | undefined = 0;
-    for (let index = 0; index < word.length && node !== undefined; index += 1) {
-      node = follow(node, word.charCodeAt(index));
+  // The root of the Chinese graph has thousands of edges, and every look-up starts there.
+  const afterFirstLetter = new Int32Array(0x10000).fill(NO_NODE);
+  for (let row = 1; row <= (letters[0] ?? 0); row += 1)
+    afterFirstLetter[letters[row] ?? 0] = targets[row] ?? NO_NODE;
+
+  return (text, start = 0, end = text.length) => {
+    let node = start === end ? 0 : (afterFirstLetter[text.charCodeAt(start)] ?? NO_NODE);
+    for (let index = start + 1; index < end && node !== NO_NODE; index += 1) {
+      node = follow(node, text.charCodeAt(index));
     }
-    return node === undefined ? 0 : (targets[node] ?? 0);
+    return node === NO_NODE ? 0 : (targets[node] ?? 0);
   };
 };
 

@@ -1,56 +1,67 @@
+import { endingIn } from '../text/patterns';
 import type { Token } from './tokens';
 
 /** A word in its sentence. `text` is the whole folded text. */
 export type Spot = { text: string; sentence: readonly Token[]; at: number; token: Token };
 
+type WordList = 'titles' | 'relations' | 'naming' | 'determiners' | 'locatives' | 'qualifiers';
+
 const NEARBY_CHARACTERS = 30;
-const WORDS_TO_THE_VERB = 5;
+const ASIDE = /^(?:, | ?\(| [-—] )$/;
+const AFTER_WITH = endingIn('(?:with|w/?|con|com(?: [oa])?|со?)');
 
-type WordList = 'titles' | 'relations' | 'naming' | 'determiners' | 'locatives';
+export const textBefore = ({ text, token: { start } }: Spot): string =>
+  text.slice(Math.max(0, start - NEARBY_CHARACTERS), start);
 
-export const follows = ({ sentence, at, token }: Spot, list: WordList): boolean => {
-  const gap = list === 'titles' ? /^\.? ?$/ : /^ $/;
-  return gap.test(token.gapBefore) && token.grammar[list].has(sentence[at - 1]?.folded ?? '');
+export const textAfter = ({ text, token: { end } }: Spot): string =>
+  text.slice(end, end + NEARBY_CHARACTERS);
+
+export const isRole = ({ folded, grammar }: Token): boolean =>
+  grammar.relations.has(folded) || grammar.titles.has(folded);
+
+export const follows = ({ sentence, at, token }: Spot, list: WordList): boolean =>
+  token.grammar[list].has(sentence[at - 1]?.folded ?? '') &&
+  (token.gapBefore === ' ' || (list === 'titles' && /^\. ?$/.test(token.gapBefore)));
+
+const previousFollows = (spot: Spot, list: WordList) => {
+  const token = spot.sentence[spot.at - 1];
+  return token !== undefined && follows({ ...spot, at: spot.at - 1, token }, list);
 };
 
 /** "the Wall", also behind another capital: "the Great Wall". */
-export const hasDeterminer = (spot: Spot): boolean => {
-  const previous = spot.sentence[spot.at - 1];
-  if (follows(spot, 'determiners')) return true;
-  if (previous?.emphasis !== 'capital' || spot.token.gapBefore !== ' ') return false;
-  return follows({ ...spot, at: spot.at - 1, token: previous }, 'determiners');
+export const hasDeterminer = (spot: Spot): boolean =>
+  follows(spot, 'determiners') ||
+  (spot.sentence[spot.at - 1]?.emphasis === 'capital' &&
+    spot.token.gapBefore === ' ' &&
+    !follows(spot, 'relations') &&
+    previousFollows(spot, 'determiners'));
+
+/** "Dr Stone", "my sister Joy", "mi hermana mayor Luz" */
+export const isIntroduced = (spot: Spot): boolean =>
+  follows(spot, 'relations') ||
+  follows(spot, 'titles') ||
+  follows(spot, 'naming') ||
+  (follows(spot, 'qualifiers') && previousFollows(spot, 'relations'));
+
+/** "River (my son)", "Jesús, su marido", "my daughter, Summer," */
+export const isExplained = (spot: Spot): boolean => {
+  const { sentence, at, token } = spot;
+  const [previous, next, afterNext] = [sentence[at - 1], sentence[at + 1], sentence[at + 2]];
+  if (previous && isRole(previous) && ASIDE.test(token.gapBefore))
+    return /^[,)]/.test(textAfter(spot));
+  if (!next || !ASIDE.test(next.gapBefore)) return false;
+  return token.grammar.owners.has(next.folded)
+    ? sentence.slice(at + 2, at + 4).some(isRole)
+    : isRole(next) && token.grammar.qualifiers.has(afterNext?.folded ?? '');
 };
 
-export const keepsCompany = ({ text, token: { start, end, grammar } }: Spot): boolean =>
-  grammar.companyBefore.test(text.slice(Math.max(0, start - NEARBY_CHARACTERS), start)) ||
-  grammar.companyAfter.test(text.slice(end, end + NEARBY_CHARACTERS));
+/** "me and …", "I texted …", "… from work" */
+export const keepsCompany = (spot: Spot): boolean =>
+  spot.token.grammar.companyBefore.test(textBefore(spot)) ||
+  spot.token.grammar.companyAfter.test(textAfter(spot));
 
-export const isVerb = (token: Token): boolean =>
-  token.isVerb ||
-  token.grammar.copulas.has(token.folded) ||
-  token.grammar.verbShape.test(token.folded);
+export const comesAlong = (spot: Spot): boolean => AFTER_WITH.test(textBefore(spot));
 
-/** `personal` is what only people do, `shared` what things do too, `being` a bare "was". */
-type Deed = 'personal' | 'other' | 'shared' | 'being' | 'none';
-
-/** What the word is said to do, if it is the subject. */
-export const deedOf = ({ sentence, at }: Spot): Deed => {
-  let deed: Deed = 'none';
-  for (const next of sentence.slice(at + 1, at + 1 + WORDS_TO_THE_VERB)) {
-    const { folded, grammar, gapBefore } = next;
-    if (gapBefore !== ' ') break;
-    if (grammar.personVerbs.has(folded)) return 'personal';
-    if (grammar.thingVerbs.has(folded)) return 'shared';
-    if (grammar.copulas.has(folded)) deed = 'being';
-    else if (!grammar.fillers.has(folded)) return isVerb(next) ? 'other' : deed;
-  }
-  return deed;
-};
-
-/** "my sister rose from the bed", "my dad will come": a verb of the relative, not their name. */
-export const readsAsVerb = (spot: Spot): boolean => {
-  const { text, token } = spot;
-  const rest = text.slice(token.start, token.end + NEARBY_CHARACTERS);
-  if (/^(?:will|may|drew) /.test(rest)) return deedOf(spot) === 'none' && !/^\w+ and /.test(rest);
-  return /^rose (?:up|out|into|above|off|to|slowly|from (?:the|her|his))\b/.test(rest);
-};
+/** A capital alone in its sentence, unlike those of "the Grand Canyon". */
+export const standsAlone = ({ sentence, at }: Spot): boolean =>
+  sentence[at - 1]?.emphasis !== 'capital' && sentence[at + 1]?.emphasis !== 'capital';

@@ -1,11 +1,13 @@
-import { isVerb } from './clues';
-import { isRole } from './isName';
+import { hasDeterminer, isRole, type Spot } from './clues';
+import { isVerb, readsAsVerb } from './deeds';
+import { isListedWithPerson } from './lists';
+import { RUSSIAN_SURNAME } from './russianStems';
 import type { Token } from './tokens';
 
 const MOST_PARTICLES = 2;
 const JOINING_GAP = /^(?:[ -]|\. ?)$/;
 const ONE_LETTER_WORD = /^[iaeoyuяаивксуо]$/;
-const AND = /^(?:and|y|e|и)$/;
+const PATRONYMIC = /(?:вич|вн)[а-я]{0,2}$/;
 
 export const isParticle = ({ folded, grammar }: Token): boolean => grammar.particles.has(folded);
 
@@ -24,17 +26,13 @@ const continuesName = (token: Token, next: Token | undefined) => {
   );
 };
 
-const beginsName = (token: Token) =>
-  !isRole(token) &&
-  (token.emphasis === 'capital'
-    ? token.sense !== 'figure'
-    : token.emphasis === 'opening' && token.sense === 'wordOrName');
-
-/** "Rose and Megan": a capital that is listed together with a name. */
-const isListedWith = (sentence: readonly Token[], isNamed: readonly boolean[]) => {
-  const [first, second] = sentence;
-  if (first?.emphasis !== 'opening' || first.sense !== 'wordOrName' || !second) return false;
-  return AND.test(second.folded) ? isNamed[2] : second.gapBefore === ', ' && isNamed[1];
+const beginsName = (spot: Spot, next: Token) => {
+  const { emphasis, sense, language } = spot.token;
+  if (isRole(spot.token)) return false;
+  if (emphasis === 'capital') return sense !== 'figure';
+  if (sense !== 'wordOrName' && sense !== 'figureOrName') return false;
+  if (language === 'ru') return RUSSIAN_SURNAME.test(next.folded) || PATRONYMIC.test(next.folded);
+  return emphasis === 'opening' || !(hasDeterminer(spot) || readsAsVerb(spot));
 };
 
 /** Spreads from the words known to be names to their surnames, initials and particles. */
@@ -43,12 +41,13 @@ export const groupFullNames = (
   sentence: readonly Token[],
   known: readonly boolean[],
 ): Token[][] => {
-  const isNamed = [...known];
-  if (isListedWith(sentence, isNamed)) isNamed[0] = true;
+  const isNamed = sentence.map(
+    (token, at) => known[at] || isListedWithPerson({ text, sentence, at, token }, known),
+  );
   for (let at = sentence.length - 2; at >= 0; at -= 1) {
     const [token, next] = [sentence[at], sentence[at + 1]];
     if (!token || !next || !isNamed[at + 1] || !JOINING_GAP.test(next.gapBefore)) continue;
-    isNamed[at] ||= isInitial(token, text) || beginsName(token);
+    isNamed[at] ||= isInitial(token, text) || beginsName({ text, sentence, at, token }, next);
   }
 
   const names: Token[][] = [];

@@ -1,89 +1,117 @@
 import type { Sense } from '../lexicon/alphabetic';
 import { foldedSet } from '../text/fold';
 import {
-  deedOf,
+  comesAlong,
   follows,
   hasDeterminer,
-  isVerb,
+  isExplained,
+  isIntroduced,
+  isRole,
   keepsCompany,
-  readsAsVerb,
   type Spot,
+  standsAlone,
+  textAfter,
+  textBefore,
 } from './clues';
-import type { Token } from './tokens';
+import { acts, deedOf, isVerb, readsAsVerb } from './deeds';
+import { RUSSIAN_SURNAME } from './russianStems';
+import { isLikelyTypo } from './typos';
 
-const MONTHS = foldedSet('april may june august abril julio марта марте');
-
-export const isRole = ({ folded, grammar }: Token): boolean =>
-  grammar.relations.has(folded) || grammar.titles.has(folded);
-
-const isIntroduced = (spot: Spot) =>
-  follows(spot, 'relations') || follows(spot, 'titles') || follows(spot, 'naming');
+const MONTHS_AND_SIGNS = foldedSet('leo april may june august abril julio марта марте');
+const SHORTEST_UNLISTED_NAME = 4;
 
 const behavesAsPerson = (spot: Spot) =>
-  !hasDeterminer(spot) && (keepsCompany(spot) || deedOf(spot) === 'personal');
+  !hasDeterminer(spot) &&
+  (keepsCompany(spot) || (deedOf(spot) === 'personal' && !follows(spot, 'locatives')));
 
+const isPresented = (spot: Spot) =>
+  isIntroduced(spot) || isExplained(spot) || behavesAsPerson(spot);
+
+/** A first name is a place, month or sign only beyond doubt: "in Victoria", but not "to Victoria". */
 const isWhereOrWhen = (spot: Spot) =>
-  (spot.token.isPlace || MONTHS.has(spot.token.folded)) && follows(spot, 'locatives');
-
-/** A first name is a place only beyond doubt: "in Victoria", but not "to Victoria". */
-const isInside = (spot: Spot) =>
-  isWhereOrWhen(spot) &&
-  /^(?:in|en|em|во?|last|next|early|late)$/.test(spot.sentence[spot.at - 1]?.folded ?? '');
+  MONTHS_AND_SIGNS.has(spot.token.folded)
+    ? /(?:\b(?:in|en|last|next|early|late|it was|i'?m a|soy)|\d(?:th| de)?| в) $/.test(
+        textBefore(spot),
+      ) || /^ (?:\d|rising|moon|sun|season)/.test(textAfter(spot))
+    : spot.token.isPlace && /(?:^| )(?:in|en|em|во?) $/.test(textBefore(spot));
 
 const opensAsPerson = (spot: Spot) => {
-  const { token, text } = spot;
-  const deed = deedOf(spot);
-  if (token.isPossessive || deed === 'other' || behavesAsPerson(spot)) return true;
-  if (/^ (?:and i|y yo|e eu|и я) /.test(text.slice(token.end, token.end + 7))) return true;
-  // English would say "A rose was …" of the flower.
-  return token.language === 'en' && deed !== 'none' && !token.grammar.standsBare(token.folded);
+  const { folded, grammar } = spot.token;
+  if (acts(spot) || isPresented(spot) || /^ (?:and i|y yo|e eu|и я) /.test(textAfter(spot)))
+    return true;
+  return deedOf(spot) !== 'none' && (grammar.needsArticle?.(folded) ?? false);
+};
+
+/** "with Paris", and Пушкин, which is also a town. */
+const placeAsPerson = (spot: Spot) => {
+  const { emphasis, folded } = spot.token;
+  if (isPresented(spot)) return true;
+  if (emphasis === 'none' || follows(spot, 'locatives')) return false;
+  return comesAlong(spot) || RUSSIAN_SURNAME.test(folded);
 };
 
 const unlistedWord = (spot: Spot) => {
   const { token } = spot;
-  if (token.emphasis !== 'none' && !token.isPlace) return true;
-  if (token.sense === 'unknown' && isVerb(token)) return false;
-  return isIntroduced(spot) || (behavesAsPerson(spot) && !isWhereOrWhen(spot));
+  if (token.isPlace) return placeAsPerson(spot);
+  if (token.emphasis !== 'none') return true;
+  if (token.sense === 'unknown' && (isVerb(token) || token.gapBefore === '-')) return false;
+  if (isPresented(spot)) return true;
+  if (token.isWord || token.folded.length < SHORTEST_UNLISTED_NAME || hasDeterminer(spot))
+    return false;
+  return (
+    (comesAlong(spot) || token.isPossessive || deedOf(spot) !== 'none') &&
+    !follows(spot, 'locatives') &&
+    !isLikelyTypo(token)
+  );
+};
+
+const capitalisedWord = (spot: Spot) => {
+  const { emphasis, language, isEveryday, isPlace } = spot.token;
+  // Only brackets count here, for "Suddenly, my sister" explains no one.
+  if (emphasis === 'opening') return /^ ?\(/.test(textAfter(spot)) && isExplained(spot);
+  if (emphasis !== 'capital') return false;
+  if (isIntroduced(spot) || isExplained(spot) || keepsCompany(spot)) return true;
+  if (!standsAlone(spot) || hasDeterminer(spot) || isPlace) return false;
+  // Only English sets a name apart by its missing article: «Волк сказал» is as likely the wolf.
+  return !isEveryday || (language === 'en' && (deedOf(spot) === 'personal' || comesAlong(spot)));
 };
 
 /** The less a word is a name in itself, the more its surroundings must say so. */
 const RULES: Record<Sense, (spot: Spot) => boolean> = {
-  name: (spot) => !isInside(spot),
-
-  rareName: (spot) =>
-    unlistedWord(spot) ||
-    (spot.token.emphasis !== 'none' && !isWhereOrWhen(spot) && deedOf(spot) === 'other'),
-
+  name: (spot) => !isWhereOrWhen(spot),
+  rareName: unlistedWord,
   unknown: unlistedWord,
 
   wordOrName: (spot) => {
-    if (hasDeterminer(spot) || isInside(spot)) return false;
-    if (spot.token.emphasis === 'capital') return true;
+    if (isWhereOrWhen(spot)) return false;
+    if (spot.token.emphasis === 'capital') return !hasDeterminer(spot);
     if (spot.token.emphasis === 'opening') return opensAsPerson(spot);
-    return !readsAsVerb(spot) && (isIntroduced(spot) || behavesAsPerson(spot));
+    return !hasDeterminer(spot) && !readsAsVerb(spot) && isPresented(spot);
   },
 
   mostlyWord: (spot) => {
-    const { emphasis, isFrequent, isPlace, language } = spot.token;
-    if (emphasis === 'capital') return isIntroduced(spot) || !(hasDeterminer(spot) || isPlace);
-    if (isFrequent) return false;
-    if (emphasis === 'none') return follows(spot, 'titles') || follows(spot, 'naming');
-    return (
-      behavesAsPerson(spot) ||
-      (language === 'ru' && /[ое]ва?$/.test(spot.token.folded) && deedOf(spot) === 'other')
-    );
+    const { emphasis, isFrequent, isPlace, folded, language } = spot.token;
+    if (follows(spot, 'titles') && (language === 'en' || !isFrequent)) return true;
+    if (emphasis === 'none') return !isFrequent && follows(spot, 'naming');
+    if (isFrequent)
+      return (
+        capitalisedWord(spot) ||
+        (language === 'en' && emphasis === 'capital' && acts(spot) && !hasDeterminer(spot))
+      );
+    if (emphasis === 'capital') return isPresented(spot) || !(hasDeterminer(spot) || isPlace);
+    return isPresented(spot) || (/[ое]ва?$/.test(folded) && acts(spot));
   },
 
-  word: (spot) => {
-    const { emphasis, language } = spot.token;
-    if (emphasis !== 'capital') return false;
-    // Without a tell-tale article, «Волк сказал» is as likely to be the wolf.
-    return isIntroduced(spot) || (language === 'en' ? behavesAsPerson(spot) : keepsCompany(spot));
-  },
-
-  figure: (spot) =>
-    spot.token.emphasis === 'capital' && !spot.token.isInPhrase && isIntroduced(spot),
+  figureOrName: (spot) => isIntroduced(spot) || isExplained(spot) || keepsCompany(spot),
+  word: capitalisedWord,
+  figure: () => false,
 };
 
-export const isName = (spot: Spot): boolean =>
-  (spot.token.sense === 'wordOrName' || !isRole(spot.token)) && RULES[spot.token.sense](spot);
+export const isName = (spot: Spot): boolean => {
+  const { token } = spot;
+  if (/^\p{Lu}$/u.test(token.typed)) return follows(spot, 'titles');
+  // «Жене» is "to Zhenya", «жене» "to my wife".
+  if (isRole(token) && !(token.sense === 'wordOrName' && token.emphasis === 'capital'))
+    return false;
+  return RULES[token.sense](spot);
+};

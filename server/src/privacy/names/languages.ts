@@ -4,20 +4,26 @@ import { LATIN_LANGUAGES, type LatinLanguage, lookUp } from '../lexicon/alphabet
 const PULL_OF_THE_WHOLE = 1.5;
 const RARER_WORD = 0.5;
 
-const evidenceFor = (language: LatinLanguage, words: readonly string[]) =>
-  words.reduce((sum, word) => {
-    const { isFrequent, sense } = lookUp(word, language);
-    return sum + (isFrequent ? 1 : Number(sense === 'word') * RARER_WORD);
-  }, 0);
+const evidenceIn = (words: readonly string[]) =>
+  LATIN_LANGUAGES.map((language) =>
+    words.reduce((sum, word) => {
+      const { isFrequent, sense } = lookUp(word, language);
+      return sum + (isFrequent ? 1 : Number(sense === 'word') * RARER_WORD);
+    }, 0),
+  );
 
-const likeliest = (words: readonly string[], favoured?: LatinLanguage): LatinLanguage =>
-  LATIN_LANGUAGES.map((language) => ({
-    language,
-    evidence: evidenceFor(language, words) + (language === favoured ? PULL_OF_THE_WHOLE : 0),
-  })).reduce((best, next) => (next.evidence > best.evidence ? next : best)).language;
+const strongest = (evidence: readonly number[]) => evidence.indexOf(Math.max(...evidence));
 
-/** Given all folded words of a text, tells the language of the Latin words in any sentence of it. */
-export const createLanguageGuesser = (allWords: readonly string[]) => {
-  const overall = likeliest(allWords);
-  return (sentence: readonly string[]): LatinLanguage => likeliest(sentence, overall);
+/** The language of each sentence, from its folded Latin words. */
+export const guessLanguages = (sentences: readonly string[][]): LatinLanguage[] => {
+  const evidence = sentences.map(evidenceIn);
+  const overall = strongest(
+    LATIN_LANGUAGES.map((_, language) =>
+      evidence.reduce((sum, row) => sum + (row[language] ?? 0), 0),
+    ),
+  );
+  return evidence.map((row) => {
+    const pulled = row.with(overall, (row[overall] ?? 0) + PULL_OF_THE_WHOLE);
+    return LATIN_LANGUAGES[strongest(pulled)] ?? 'en';
+  });
 };

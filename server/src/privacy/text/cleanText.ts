@@ -3,8 +3,9 @@ import type { Span } from './spans';
 /** One spelling of a text for the rules to read, and the way back to what was typed. */
 export type CleanText = { text: string; toOriginal: (span: Span) => Span };
 
-const CHARACTER_WITH_MARKS = /\r\n|\P{M}\p{M}{0,4}|\p{M}/gu;
-const ALREADY_CLEAN = /^[ -~а-яА-Я一-龥]$/;
+/** A stretch that is clean already, or else one character with its accents. */
+const PIECE =
+  /([!-~а-яА-Я一-龥](?: ?[!-~а-яА-Я一-龥]){0,200})(?!\p{M})|\r\n|\P{M}\p{M}{0,4}|\p{M}/gu;
 const UNSEEN = /[\p{Default_Ignorable_Code_Point}\p{M}]/gu;
 
 const LOOKALIKES: [RegExp, string][] = [
@@ -16,7 +17,6 @@ const LOOKALIKES: [RegExp, string][] = [
 ];
 
 const cleanCharacter = (typed: string): string => {
-  if (ALREADY_CLEAN.test(typed)) return typed;
   const lookalike = LOOKALIKES.find(([pattern]) => pattern.test(typed));
   if (lookalike) return lookalike[1];
   const plain = typed.normalize('NFKC').replace(UNSEEN, '');
@@ -24,26 +24,27 @@ const cleanCharacter = (typed: string): string => {
   return plain.length <= typed.length || /[ﬀ-ﬆ]/.test(typed) ? plain : typed;
 };
 
+const isExtraSpace = (clean: string, last: string | undefined) =>
+  clean === ' ' ? last === ' ' || last === '\n' : clean === '\n' && last === '\n';
+
 export const cleanText = (original: string): CleanText => {
   const pieces: string[] = [];
   const starts: number[] = [];
   const ends: number[] = [];
 
-  for (const { 0: typed, index } of original.matchAll(CHARACTER_WITH_MARKS)) {
-    const clean = cleanCharacter(typed);
-    const last = pieces.at(-1);
-    const isExtraSpace =
-      clean === ' ' ? last === ' ' || last === '\n' : clean === '\n' && last === '\n';
-    if (clean === '' || isExtraSpace) continue;
+  for (const { 0: typed, 1: alreadyClean, index } of original.matchAll(PIECE)) {
+    const clean = alreadyClean ?? cleanCharacter(typed);
+    if (clean === '' || isExtraSpace(clean, pieces.at(-1))) continue;
     pieces.push(clean);
     for (let unit = 0; unit < clean.length; unit += 1) {
-      starts.push(index);
-      ends.push(index + typed.length);
+      starts.push(alreadyClean ? index + unit : index);
+      ends.push(alreadyClean ? index + unit + 1 : index + typed.length);
     }
   }
 
   return {
-    text: pieces.join(''),
+    // A Chinese keyboard types its own full stop into example。com.
+    text: pieces.join('').replace(/(?<=[a-z\d])。(?=[a-z])/g, '.'),
     toOriginal: ({ start, end }) => ({
       start: starts[start] ?? original.length,
       end: ends[end - 1] ?? original.length,

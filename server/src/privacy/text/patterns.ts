@@ -14,3 +14,8 @@ export const anyLiteral = (texts: readonly string[]): string =>
 
 /** Matches any entry of a list in folded text. */
 export const anyOf = (list: string): string => anyLiteral(splitList(fold(list)));
+
+/** Matches a text whose last words, before one more space, are these. */
+export const endingIn = (words: string): RegExp => new RegExp(`${WORD_START}${words} $`);
+
+export const startingWith = (words: string): RegExp => new RegExp(`^,? (?:${words})${WORD_END}`);

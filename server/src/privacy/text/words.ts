@@ -1,4 +1,4 @@
-import { segment, simplify } from '../chinese/segment';
+import { createSegmenter, simplify } from '../chinese/segment';
 import { type Span, spanOf } from './spans';
 
 /** A letter or digit of a script that puts spaces between its words. */
@@ -11,7 +11,8 @@ const RUN = new RegExp(
 
 export const splitWords = (clean: string): Span[] => {
   const text = simplify(clean);
+  const segment = createSegmenter(text);
   return [...text.matchAll(RUN)].flatMap((run) =>
-    run.groups?.chinese ? segment(text, spanOf(run)) : spanOf(run),
+    run.groups?.chinese ? segment(spanOf(run)) : spanOf(run),
   );
 };

@@ -26,11 +26,20 @@ const REST = `${WORD_END}(?: [ns][ew]${WORD_END})?(?:\\.?,? ${UNIT})?(?:${TOWN_A
 const HOUSE = `(?:${UNIT},? )?(?<!\\d:)${NUMBER},? `;
 
 export const ENGLISH_ADDRESSES = [
+  // 12 oak street, apt 3
   `${HOUSE}${NAME} ${STREET}${REST}`,
+  // at 4 oak drive
   `(?<=(?:at|to|address|address was|address is) )${HOUSE}${NAME} ${LOOSE_STREET}${REST}`,
+  // 4 Oak Drive
   `${HOUSE}(?<proper>${NAME}) ${LOOSE_STREET}${REST}`,
+  // down Oak Street
   `(?<=(?:on|at|to|down|up|of|off|along|in|onto|from|was) )(?<proper>${NAME}) (?:${STREET}|drive|close)${REST}`,
+  // our house on oak street
   `(?<=(?:house|home|flat|apartment|place|live|lived|living) (?:on|in) )${NAME} ${STREET}${REST}`,
+  // to 300 n oak
+  `(?<=(?:at|to) )${HOUSE}(?:[nsew]\\.?|north|south|east|west) ${NAME_WORD}${REST}`,
+  // we lived at 12 oak
+  `(?<=(?:(?:live|lives|lived|living) at|moved to|address (?:was|is)) )${HOUSE}${NAME_WORD}${REST}`,
   `(?:p\\.? ?o\\.? box|zip(?: code)?) \\d{1,6}${WORD_END}`,
   UK_POSTCODE,
 ].map(streetPattern);

@@ -3,9 +3,9 @@ import { houseNumber, streetPattern, wordOtherThan } from './streetPattern';
 
 const STREET = `(?:${anyOf(`
   calle avenida carrera paseo pasaje calzada bulevar boulevard callejón jirón rua travessa alameda rodovia
-`)} |${anyOf('av avda cra cl cll blvd trav')}(?:\\. ?| )|c/ ?|r\\. ?)`;
+`)} |${anyOf('av jr avda cra cl cll blvd trav')}(?:\\. ?| )|c/ ?|r\\. ?)`;
 /** Also scenery, so they count only with a house number. */
-const LOOSE_STREET = `${anyOf('plaza camino ronda carretera privada cerrada diagonal vía praça estrada largo beco ladeira quadra')} `;
+const LOOSE_STREET = `${anyOf('plaza rambla camino ronda carretera privada cerrada diagonal vía praça estrada largo beco ladeira quadra')} `;
 
 const PARTICLE = `${anyOf('de del la las los el da do das dos')} `;
 const NAME_WORD = wordOtherThan(`
@@ -28,9 +28,15 @@ const HOUSE = `,? ${NUMBER_SIGN}?${NUMBER}(?:(?:,| -)? (?:${UNIT}|${DISTRICT}|${
 
 /** Spanish and Portuguese put the kind of street first and the number last. */
 export const IBERIAN_ADDRESSES = [
+  // rua das flores, 12, apto 3
   `${STREET}${NAME}${HOUSE}`,
+  // carrera 7 # 12-30
   `${STREET}\\d{1,3}[a-z]?(?: sur| norte| bis)?,? ?${NUMBER_SIGN}\\d{1,4}[a-z]?(?: ?- ?\\d{1,3})?`,
+  // plaza del Sol 4
   `${LOOSE_STREET}(?:${PARTICLE}){0,2}(?<proper>${NAME})${HOUSE}`,
+  // calle Mayor
   `${STREET}(?:${PARTICLE}){0,2}(?<proper>${NAME_WORD})`,
+  // vivía en olmos 240
+  `(?<=(?:(?:viv|mor)[a-z]{1,6} (?:en|na)|mud[a-z]{1,6} (?:a|pra)|(?:direccion|endereco)(?: era)?:?) )${NAME}${HOUSE}`,
   POSTCODE,
 ].map(streetPattern);

@@ -21,7 +21,8 @@ export const findAddresses = (text: string, typed: string): Finding[] => {
   const simplified = simplify(text);
   return PATTERNS.flatMap((pattern) => [...simplified.matchAll(pattern)]).flatMap((match) => {
     const span = spanOf(match);
-    const proper = match.indices?.groups?.proper;
+    const { lead, proper } = match.indices?.groups ?? {};
+    if (lead) span.start = lead[0];
     if (proper) {
       const words = text.slice(...proper).split(/[ -]/);
       if (!CAPITALISED.test(typed.slice(...proper)) && words.every(isOrdinaryWord)) return [];

@@ -1,7 +1,10 @@
 import { anyOf, WORD_END } from '../../text/patterns';
 import { houseNumber, streetPattern, wordOtherThan } from './streetPattern';
 
-const STREET = `(?:(?:улиц[аеуы]|(?:проспект|бульвар|проезд|тупик|микрорайон)[аеу]?|переул(?:ок|к[аеу])|шоссе|набережн(?:ая|ой|ую))${WORD_END}|${anyOf('ул пр пр-т пр-кт просп пер б-р наб мкр')}${WORD_END}\\.?)`;
+const IN_FULL =
+  'улиц[аеуы]|(?:проспект|бульвар|проезд|тупик|микрорайон)[аеу]?|переул(?:ок|к[аеу])|шоссе|набережн(?:ая|ой|ую)';
+const IN_SHORT = anyOf('ул пр пр-т пр-кт просп пер б-р наб пл мкр');
+const STREET = `(?:(?:${IN_FULL})${WORD_END}|${IN_SHORT}${WORD_END}\\.?)`;
 
 const NAME_WORD = wordOtherThan(`
   и а но в во на с со по к у за из от до где там тут был была было были уже около это я мы он она не
@@ -18,12 +21,20 @@ const HOUSE_WORD = '(?:доме?|д\\.?) ?(?:№ ?)?';
 const HOUSE = `,? (?:${HOUSE_WORD})?(?:\\d{1,3}к\\d|${NUMBER})(?:${FLAT}){0,3}`;
 
 export const RUSSIAN_ADDRESSES = [
+  // ул. мира, д. 5, кв. 7
   `${STREET} ?${NAME}${HOUSE}`,
+  // лесная улица 5
   `${ADJECTIVE} ${STREET}${HOUSE}`,
+  // улица Мира
   `${STREET} ?(?<proper>${NAME_WORD})`,
+  // по Лесной улице
   `(?<=[а-я,] )(?<proper>${ADJECTIVE}) ${STREET}`,
-  // In speech the word "street" is left out: «на Ленина 15».
+  // на Мира 5
   `(?<=(?:на|по|адрес|адресу):? )(?<proper>${NAME_WORD})${HOUSE}`,
+  // мира 5 кв 7
   `${NAME_WORD},? (?:${HOUSE_WORD})?${NUMBER}(?:${FLAT}){1,3}`,
+  // жили на мира 5
+  `(?<=(?:(?:жил|жив|переех|переезж)[а-я]{0,4} на|адресу?:?) )${NAME_WORD}${HOUSE}`,
+  // на мира, дом 5
   `(?<=на )${NAME_WORD},? ${HOUSE_WORD}${NUMBER}`,
 ].map(streetPattern);

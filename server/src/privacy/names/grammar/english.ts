@@ -1,5 +1,5 @@
 import { foldedSet } from '../../text/fold';
-import { anyOf } from '../../text/patterns';
+import { anyOf, endingIn, startingWith } from '../../text/patterns';
 import type { Grammar } from './types';
 
 const MASS_NOUNS = foldedSet(`
@@ -15,6 +15,16 @@ const IRREGULAR_VERBS = anyOf(`
   comes goes gets takes gives keeps holds stands sits runs walks turns looks shows starts wants
 `);
 
+const ADDRESSING = anyOf(`
+  called_me calling_me calls_me me_and me_n me_& name_is name_was talk_to talked_to talking_to said_to married_to marrying dating call calling
+  text texted texting tell told telling ask asked asking hug hugged hugging kiss kissed kissing met
+`);
+
+const CIRCLES = anyOf(`
+  work job office school high_school middle_school college uni university church class accounting payroll
+  sales marketing hr gym yoga choir camp band team book_club next_door upstairs downstairs
+`);
+
 export const english: Grammar = {
   titles: foldedSet('mr mrs ms mx dr prof rev sgt capt fr'),
   relations: foldedSet(`
@@ -24,8 +34,11 @@ export const english: Grammar = {
     granddaughter mother father mom mum dad stepdad stepmom stepsister stepbrother godmother law baby
     kid kids boss manager supervisor coworker worker colleague classmate roommate flatmate housemate
     teammate neighbor neighbour landlord landlady teacher professor coach therapist doctor nurse
-    dentist pastor officer miss sir student client
+    dentist pastor officer miss sir student client stepmother stepfather stepson stepdaughter godfather goddaughter godson girl boy roommates coworkers neighbors
+    principal tutor mentor babysitter barber captain detective rabbi judge sergeant agent reverend chef
   `),
+  qualifiers: foldedSet('called'),
+  owners: foldedSet('my our his her their'),
   naming: foldedSet('named nicknamed'),
   determiners: foldedSet(`
     a an the my your his its our their one some any no every each another of single
@@ -53,9 +66,9 @@ export const english: Grammar = {
     crept climbed smelled melted became turned stretched rained gone
   `),
   verbShape: new RegExp(`(?:..ed|...ing|^${IRREGULAR_VERBS})$`),
-  standsBare: (word) => MASS_NOUNS.has(word),
-  companyBefore:
-    /\b(?:me (?:and|n|&)|name (?:is|was)|(?:talk|talked|talking|married) to|texted|texting|hugged|kissed|dating) $/,
-  companyAfter:
-    /^(?: (?:and|n|&) (?:i (?:were|are|both)|me)\b| from (?:work|(?:high |middle )?school|college|uni|church|class|accounting|hr)\b|, (?:my|our) |,? who\b)/,
+  needsArticle: (word) => !MASS_NOUNS.has(word),
+  companyBefore: endingIn(ADDRESSING),
+  companyAfter: startingWith(
+    `(?:and|n|&) (?:i (?:were|are|both)|me)|who|from (?:the |my )?(?:old )?${CIRCLES}`,
+  ),
 };

@@ -1,8 +1,19 @@
 import { foldedSet } from '../../text/fold';
-import { anyOf } from '../../text/patterns';
+import { anyOf, endingIn, startingWith } from '../../text/patterns';
 import type { Grammar } from './types';
 
 const IRREGULAR_VERBS = anyOf('foi ia vai disse diz veio vinha fez teve tinha pôs quis trouxe deu');
+
+const MASS_NOUNS = foldedSet('cristal esperança glória graça luz mel sol');
+
+const ADDRESSING = `(?:${anyOf('eu_e chamando_de chamava_de chamou_de  se_chamava se_chama me_chamo nome_é nome_era tal_de')}|${anyOf(`
+  lig diss diz fal pergunt cont escrev
+`)}[a-z]{1,5} (?:pra|pro|para|com)|(?:abrac|beij)[a-z]{1,5})(?: [oa])?`;
+
+const CIRCLES = anyOf(`
+  trabalho trampo serviço escritório firma rh financeiro escola colégio faculdade facul curso turma igreja
+  academia yoga ioga pilates prédio
+`);
 
 export const portuguese: Grammar = {
   titles: foldedSet('sr sra srta dr dra dona dom frei'),
@@ -12,8 +23,11 @@ export const portuguese: Grammar = {
     sobrinho sobrinha tio tia avô vó vovó neta mãe pai sogro sogra cunhado cunhada nora genro
     padrinho madrinha dinda afilhado afilhada comadre compadre bebê chefe gerente colega vizinho
     vizinha professor professora prof doutor doutora psicólogo psicóloga terapeuta pastor padre
-    senhor senhora seu
+    senhor senhora seu mulher padrasto madrasta enteado enteada sócio sócia patrão patroa síndico juiz juíza delegado delegada
   `),
+  qualifiers: foldedSet('dele dela caçula'),
+  owners: foldedSet('meu minha nosso nossa'),
+  needsArticle: (word) => !MASS_NOUNS.has(word),
   naming: foldedSet('apelidado apelidada'),
   // Names take the definite article too ("a Flor"), so it is no sign of a thing.
   determiners: foldedSet(`
@@ -31,8 +45,7 @@ export const portuguese: Grammar = {
   `),
   thingVerbs: foldedSet('entrava brilhava caía enchia cobria crescia saía nascia batia'),
   verbShape: new RegExp(`(?:[aei]ndo|^${IRREGULAR_VERBS})$`),
-  standsBare: () => false,
-  companyBefore: /\b(?:eu e(?: [oa])?|se chamava|se chama|me chamo|nome (?:e|era)|tal de) $/,
-  companyAfter:
-    /^(?: e eu [a-z]+mos\b| d[oa] (?:trabalho|trampo|servico|escola|faculdade|facul|igreja|academia)\b|, (?:meu|minha) )/,
+  impersonalVerb: /[ae]m$/,
+  companyBefore: endingIn(ADDRESSING),
+  companyAfter: startingWith(`e eu [a-z]+mos|(?:la )?d[oa] (?:meu |minha )?${CIRCLES}`),
 };

@@ -1,8 +1,20 @@
 import { foldedSet } from '../../text/fold';
-import { anyOf } from '../../text/patterns';
+import { anyOf, endingIn, startingWith } from '../../text/patterns';
 import type { Grammar } from './types';
 
 const IRREGULAR_VERBS = anyOf('fue iba va dijo vino hizo tuvo puso quiso trajo dio vio ha había');
+
+const MASS_NOUNS = foldedSet(
+  'abril alba amparo caridad consuelo domingo esperanza gloria julio luna luz mar paz rocío sol soledad',
+);
+
+const ADDRESSING = `(?:${anyOf('yo_y me_llamaba me_llamaban se_llamaba se_llama me_llamo de_nombre un_tal una_tal')}|${anyOf(`
+  llam abraz bes escrib dij dec pregunt salud visit cont
+`)}[a-z]{1,5} a|habl[a-z]{1,6} con)`;
+
+const CIRCLES = anyOf(`
+  trabajo curro laburo oficina colegio cole escuela instituto uni universidad facultad prepa clase gym gimnasio coro
+`);
 
 export const spanish: Grammar = {
   titles: foldedSet('sr sra srta dr dra don doña lic ing sor fray'),
@@ -12,8 +24,12 @@ export const spanish: Grammar = {
     primos primas sobrino sobrina tío tía abuelo abuela abuelito abuelita abue yaya nieto nieta madre
     padre mamá papá suegro suegra cuñado cuñada nuera yerno padrino madrina compadre comadre bebé jefe
     jefa compañero compañera compa colega vecino vecina roomie maestro maestra profesor profesora
-    profe entrenador doctor doctora psicólogo psicóloga terapeuta señor señora señorita
+    profe entrenador doctor doctora psicólogo psicóloga terapeuta señor señora señorita mujer padrastro madrastra
+    hermanastro hermanastra ahijado ahijada prometido prometida socio socia casero casera juez jueza agente licenciado licenciada
   `),
+  qualifiers: foldedSet('mayor menor pequeño pequeña chico chica'),
+  owners: foldedSet('mi su nuestro nuestra'),
+  needsArticle: (word) => !MASS_NOUNS.has(word),
   naming: foldedSet('apodado apodada'),
   determiners: foldedSet(`
     el la los las un una unos unas del al mi mis tu su sus ese esa este esta aquel aquella otro otra
@@ -30,8 +46,7 @@ export const spanish: Grammar = {
   `),
   thingVerbs: foldedSet('entraba brillaba caía caían llenaba inundaba cubría crecía salía'),
   verbShape: new RegExp(`(?:[ae]ndo|^${IRREGULAR_VERBS})$`),
-  standsBare: () => false,
-  companyBefore: /\b(?:yo y|se llamaba|se llama|me llamo|de nombre|un tal|una tal) $/,
-  companyAfter:
-    /^(?: y yo [a-z]+mos\b|,? (?:(?:el|la) )?(?:del (?:trabajo|colegio|cole|gym)|de la (?:oficina|escuela|uni|universidad|prepa))\b|, (?:mi|nuestr[oa]) )/,
+  impersonalVerb: /[aeo]n$/,
+  companyBefore: endingIn(ADDRESSING),
+  companyAfter: startingWith(`y yo [a-z]+mos|(?:el|la) del?|(?:del|de la|de mi) ${CIRCLES}`),
 };

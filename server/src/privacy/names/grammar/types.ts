@@ -6,6 +6,10 @@ export type Grammar = {
   titles: Words;
   /** sister, boss */
   relations: Words;
+  /** Between a relation and the name: "hermana mayor Luz". */
+  qualifiers: Words;
+  /** my, её */
+  owners: Words;
   /** named, зовут */
   naming: Words;
   /** What makes a thing of the next word: "a rose", "my hope". */
@@ -24,9 +28,11 @@ export type Grammar = {
   thingVerbs: Words;
   /** Verb forms that the lexicon does not mark. */
   verbShape: RegExp;
-  /** Whether a word can open a sentence with no article and still mean the thing. */
-  standsBare: (word: string) => boolean;
-  /** "me and …" */
+  /** «Поля горели»: one person takes no plural or neuter verb. */
+  impersonalVerb?: RegExp;
+  /** Whether the word would take an article if it meant the thing: "A rose was …". */
+  needsArticle?: (word: string) => boolean;
+  /** "me and …", "I texted …" */
   companyBefore: RegExp;
   /** "… and I", "… from work" */
   companyAfter: RegExp;
