@@ -1,6 +1,7 @@
 import { wordingFor } from '@sonaluna/domain';
 import { screen } from '@testing-library/react-native';
 
+import { sampleReading } from '../support/storageSamples';
 import { expectText, tap } from './support/actions';
 import { renderApp } from './support/renderApp';
 
@@ -82,6 +83,18 @@ describe('explanations', () => {
     await expectText(wording.houseText(12, 'pisces'));
     await expectText('Sun in Aries');
     await expectText('Mercury in Aries');
+  });
+
+  it('open in place from the chip under a dream’s meaning', async () => {
+    await renderApp({
+      as: 'premium',
+      seed: (storage, { id }) =>
+        storage.reading.write(sampleReading('A boat among the apple trees', { profileId: id })),
+    });
+    await tap('Dreams', 'tab');
+    await tap('Open the reading');
+    await tap('Jupiter in Cancer · 12th house');
+    await expectText(`The sign. ${wording.placementText('jupiter', 'cancer')}`);
   });
 
   it('cover the elements and modes', async () => {

@@ -75,7 +75,8 @@ const Cells = styled.View<{ $isOneLine: boolean }>`
 const Name = styled(AppText)`
   flex-shrink: 0;
   min-width: 76px;
-  padding-right: 6px;
+  padding-right: 4px;
+  font-size: 14px;
 `;
 
 const Tag = styled.View`

@@ -18,7 +18,7 @@ export const BodyMarks = ({ layout: { at, bodies }, highlight }: LayerProps) => 
     return (
       <G key={point} opacity={!highlight || highlight.points.includes(point) ? 1 : 0.28}>
         {/* Breaks a cusp or an axis that would run through the glyph. */}
-        {!highlight && <Circle cx={centre.x} cy={centre.y} r={10.5} fill={colors.card} />}
+        <Circle cx={centre.x} cy={centre.y} r={10.5} fill={colors.card} />
         <G fill="none" stroke={colors[tone]} strokeLinecap="round">
           <Path d={spokePath(at, longitude, RADII.pointerStart, RADII.degrees)} strokeWidth={1.5} />
           <Path d={linePath(pointer)} strokeWidth={0.6} strokeOpacity={0.7} />

@@ -41,7 +41,7 @@ export const useBirthForm = () => {
 
   // A corrected offset belongs to one date, time and place.
   useEffect(
-    () => setValue('utcOffset', isSavedMoment ? offsetTextOf(saved) : ''),
+    () => setValue('utcOffset', isSavedMoment ? offsetTextOf(saved) : '', { shouldValidate: true }),
     [setValue, saved, isSavedMoment, birthDate, birthTime, timeUnknown, lat, lon, tz],
   );
 
