@@ -6,6 +6,7 @@ import { expect, it } from 'vitest';
 
 import formatOne from '../fixtures/storage/format-1.json';
 import { describeInBrowser } from '../support/browser';
+import { sampleNote } from '../support/storageSamples';
 
 const WELL_USED = { localStorage: formatOne, locale: 'en-GB' };
 const FIVE_LANGUAGES = 'Moon 🌙 Луна 月亮 ¿Soñé? Coração 👩‍👩‍👧';
@@ -158,6 +159,25 @@ describeInBrowser('what the device keeps', (stack) => {
 
     await openNote(page, '21 December 2026');
     expect(await editor(page).inputValue()).toBe('Shortest day. Lit every candle we own 🕯️🌙');
+  });
+
+  it('lists the notes since the last lunar return, and then all of them', async () => {
+    const { page } = await stack.open({
+      as: 'premium',
+      seed: ({ notes }) =>
+        notes.writeAll([
+          sampleNote('2026-12-25', 'This cycle'),
+          sampleNote('2026-11-25', 'The one before'),
+        ]),
+      beforeLoad: (opening) => opening.clock.setSystemTime('2027-01-07T09:00:00Z'),
+    });
+    await page.getByRole('tab', { name: 'Calendar' }).click();
+    await tap(page, 'Notes since the last return');
+    await page.getByText('This cycle').waitFor();
+    expect(await page.getByText('The one before').count()).toBe(0);
+
+    await tap(page, 'Show all notes');
+    await page.getByText('The one before').waitFor();
   });
 
   it('puts the caret under a question that is added to the day’s note', async () => {

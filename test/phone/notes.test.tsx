@@ -104,7 +104,7 @@ describe('the note editor', () => {
     expect(await storedText()).toBe('Sun after all');
   });
 
-  it('still offers the retry when the save fails as it closes', async () => {
+  it('still offers the retry when the save fails as it is left', async () => {
     const { storedText } = await openNote();
     setItem.mockRejectedValue(new Error(SQLITE_FULL));
     fireEvent.changeText(editor(), 'Sun after all');

@@ -10,27 +10,32 @@ export const foldText = (text: string): string =>
 export const searchTerms = (query: string): string[] =>
   foldText(query).split(/\s+/).filter(Boolean);
 
-const LEAD_CHARACTERS = 24;
+const LEAD_CHARACTERS = 16;
 const EXCERPT_CHARACTERS = 240;
 
-/** One paragraph of the text, split around the first place where a search term stands. */
-export const excerptAround = (text: string, term = '') => {
-  const letters =
-    text
-      .replace(/\s+/g, ' ')
-      .trim()
-      .match(/\P{M}\p{M}*/gu) ?? [];
-  const folded = term ? letters.map(foldText) : [];
-  const letterAt = folded.flatMap((letter, index) => Array<number>(letter.length).fill(index));
-  const found = folded.join('').indexOf(term);
-  const start = letterAt[found] ?? 0;
-  const end = found < 0 ? 0 : (letterAt[found + term.length - 1] ?? -1) + 1;
+/** The length of the longest start of `text` that folds to at most `foldedLength`. */
+const unfoldedLength = (text: string, foldedLength: number): number => {
+  let [low, high] = [0, text.length];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (foldText(text.slice(0, middle)).length <= foldedLength) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+};
 
-  const isCut = start > 2 * LEAD_CHARACTERS;
-  const lead = letters.slice(isCut ? start - LEAD_CHARACTERS : 0, start).join('');
+/** The text as one line, split around the first place where a search term stands. */
+export const excerptAround = (text: string, term = '') => {
+  const line = text.replace(/\s+/g, ' ').trim();
+  const found = term ? foldText(line).indexOf(term) : -1;
+  const [start = 0, end = 0] =
+    found < 0 ? [] : [found, found + term.length].map((at) => unfoldedLength(line, at));
+
+  const lead = [...line.slice(0, start)];
+  const shortLead = lead.slice(-LEAD_CHARACTERS).join('').replace(/^\S* /, '');
   return {
-    before: isCut ? `…${lead.replace(/^\S* /, '')}` : lead,
-    match: letters.slice(start, end).join(''),
-    after: letters.slice(end, end + EXCERPT_CHARACTERS).join(''),
+    before: lead.length > 2 * LEAD_CHARACTERS ? `…${shortLead}` : lead.join(''),
+    match: line.slice(start, end),
+    after: [...line.slice(end)].slice(0, EXCERPT_CHARACTERS).join(''),
   };
 };

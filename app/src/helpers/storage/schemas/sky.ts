@@ -2,7 +2,6 @@ import {
   ASPECT_TYPES,
   birthProfileSchema,
   BODIES,
-  dateField,
   HOUSE_SYSTEMS,
   HOUSES,
   instantField,
@@ -69,7 +68,7 @@ export const weekSchema = object({
 const eventOf = <const Kind extends string>(...kinds: Kind[]) =>
   object({
     kind: string().oneOf(kinds).required(),
-    date: dateField().required(),
+    date: skyTime,
     label: string().defined(),
     utc: skyTime,
   }).required();

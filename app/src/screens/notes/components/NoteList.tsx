@@ -18,6 +18,9 @@ type NoteListProps = {
   onOpen: (date: IsoDate) => void;
 };
 
+const SCREENFUL = 7;
+const SCREENS_KEPT = 7;
+
 const monthOf = (note?: StoredNote) => note?.date.slice(0, 'YYYY-MM'.length);
 
 export const NoteList = ({ notes, query, header, onOpen }: NoteListProps) => {
@@ -25,8 +28,12 @@ export const NoteList = ({ notes, query, header, onOpen }: NoteListProps) => {
   const { dates } = useLocale();
   const { bottom } = useSafeAreaInsets();
 
+  // A new list for each query starts at the top, and draws one screenful before the rest.
   return (
     <FlatList
+      key={query}
+      initialNumToRender={SCREENFUL}
+      windowSize={SCREENS_KEPT}
       data={notes}
       keyExtractor={(note) => note.date}
       renderItem={({ item, index }) => (
