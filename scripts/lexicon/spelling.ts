@@ -6,7 +6,7 @@ type HunspellReader = {
   HunspellReader: { createFromFiles: (affixes: string, words: string) => Promise<Reader> };
 };
 
-export type Spelling = { words: Set<string>; verbs: Set<string> };
+type Spelling = { words: Set<string>; verbs: Set<string> };
 
 const LOWER_CASE_WORD = /^\p{Ll}+$/u;
 const GERUND = /(?:ando|endo|indo)$/;

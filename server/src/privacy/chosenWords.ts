@@ -13,16 +13,21 @@ const findWhole = (text: string, words: readonly string[]): Finding[] => {
   const isInside = new Uint8Array(text.length + 1);
   for (const { index } of text.matchAll(INSIDE_A_WORD)) isInside[index] = 1;
 
-  return words.flatMap((word) => {
-    const found: Finding[] = [];
-    for (let start = text.indexOf(word); start >= 0;) {
+  const found: Finding[] = [];
+  // For each position, where the longer chosen word that covers it ends.
+  const coveredUntil = new Uint32Array(text.length);
+  const present = words.filter((word) => text.includes(word));
+  for (const word of present.sort((a, b) => b.length - a.length)) {
+    for (let start = 0; start + word.length <= text.length; start += 1) {
       const end = start + word.length;
-      const isWhole = !isInside[start] && !isInside[end];
-      if (isWhole) found.push({ start, end, kind: 'chosen', identity: word });
-      start = text.indexOf(word, isWhole ? end : isInside.indexOf(0, start + 1));
+      if (isInside[start] || isInside[end] || (coveredUntil[start] ?? 0) >= end) continue;
+      if (text.charCodeAt(start) !== word.charCodeAt(0) || !text.startsWith(word, start)) continue;
+      found.push({ start, end, kind: 'chosen', identity: word });
+      coveredUntil.fill(end, start, end);
+      start = end - 1;
     }
-    return found;
-  });
+  }
+  return found;
 };
 
 /** Hiding 猫 (cat) spares 熊猫 (panda), unless the character stands alone nowhere in the text. */

@@ -15,7 +15,7 @@ export type Characters = {
 };
 
 /** `mayBeName` marks a word that people also bear as a name, such as 白雪 (white snow). */
-export type ChineseWord = { cost: number; mayBeName: boolean };
+type ChineseWord = { cost: number; mayBeName: boolean };
 
 export const LONGEST_CHINESE_WORD = 4;
 export const COMMON_WORD_COST = 10;

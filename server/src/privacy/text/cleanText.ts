@@ -1,7 +1,7 @@
 import type { Span } from './spans';
 
 /** One spelling of a text for the rules to read, and the way back to what was typed. */
-export type CleanText = { text: string; toOriginal: (span: Span) => Span };
+type CleanText = { text: string; toOriginal: (span: Span) => Span };
 
 /** A stretch that is clean already, or else one character with its accents. */
 const PIECE =
