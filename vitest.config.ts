@@ -12,6 +12,8 @@ const project = (name: string, include: string[], timeoutSeconds: number, groupO
 
 export default defineConfig({
   test: {
+    // The default leaves a core free, which on two cores is one worker.
+    maxWorkers: '100%',
     projects: [
       project('unit', ['test/{domain,server,app,dev}/**/*.test.ts'], 60, 0),
       project('postgres', ['test/postgres/**/*.test.ts'], 180, 1),

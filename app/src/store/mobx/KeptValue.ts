@@ -18,7 +18,10 @@ export class KeptValue<T> {
   }
 
   async load(): Promise<void> {
-    if (!this.isUnsaved) this.show(await this.slot.read());
+    const before = this.value;
+    const stored = await this.slot.read();
+    // What was set meanwhile, or is still unsaved, is newer than what was read.
+    if (!this.isUnsaved && this.value === before) this.show(stored);
   }
 
   /** Shows a value that `save` is about to store. */
