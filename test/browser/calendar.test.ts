@@ -16,13 +16,16 @@ const note = (page: Page, date: string) =>
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first().waitFor();
 
-/** Drags from the middle of `from`, to the left for a negative distance. */
-const swipe = async (from: Locator, distance: number) => {
-  const { mouse } = from.page();
-  await from.hover();
-  const { x, y, width, height } = await from.boundingBox();
+/** Drags `target` over half the screen and rests, so that speed plays no part. Left is -1. */
+const swipe = async (target: Locator, direction: -1 | 1) => {
+  const { mouse } = target.page();
+  await target.hover();
+  const { x, y, width, height } = await target.boundingBox();
+  const start = x + width / 2 - (direction * width) / 3;
+  await mouse.move(start, y + height / 2);
   await mouse.down();
-  await mouse.move(x + width / 2 + distance, y + height / 2, { steps: 8 });
+  await mouse.move(start + direction * 270, y + height / 2, { steps: 12 });
+  await target.page().waitForTimeout(200);
   await mouse.up();
 };
 
@@ -118,9 +121,9 @@ describeInBrowser('Calendar and Week', (stack) => {
 
     it('turns the month on a swipe, without choosing the day under the finger', async () => {
       const { page } = await openCalendar();
-      await swipe(button(page, /^Saturday 16 January/), -180);
+      await swipe(button(page, /^Saturday 16 January/), -1);
       await heading(page, 'Monday 1 February').waitFor();
-      await swipe(button(page, /^Tuesday 9 February/), 180);
+      await swipe(button(page, /^Tuesday 9 February/), 1);
       await heading(page, 'Monday 25 January').waitFor();
       expect(await button(page, /Selected$/).textContent()).toBe('25');
     });
@@ -151,9 +154,9 @@ describeInBrowser('Calendar and Week', (stack) => {
       await expect.poll(left, SOON).toBe(33);
     };
 
-    const swipeThrough = async (page: Page, numbers: number[], distance: number) => {
+    const swipeThrough = async (page: Page, numbers: number[], direction: -1 | 1) => {
       for (const number of numbers) {
-        await swipe(button(page, /orb/i).first(), distance);
+        await swipe(button(page, /orb/i).first(), direction);
         await expectDay(page, number);
       }
     };
@@ -161,7 +164,7 @@ describeInBrowser('Calendar and Week', (stack) => {
     it('never jumps while a note saves and the week refreshes, and keeps the note on its day', async () => {
       const { page, errors, restart, setOffline } = await open({ as: 'guest' });
       const third = note(page, '27 January 2027');
-      await swipeThrough(page, [2, 3], -185);
+      await swipeThrough(page, [2, 3], -1);
       await third.pressSequentially('First half');
       await shown(page, 'Saved');
       await setOffline(true);
@@ -171,8 +174,8 @@ describeInBrowser('Calendar and Week', (stack) => {
       await page.keyboard.type(', second half');
       await expectDay(page, 3);
 
-      await swipeThrough(page, [4, 5, 6, 7, 7], -185);
-      await swipeThrough(page, [6, 5, 4, 3], 185);
+      await swipeThrough(page, [4, 5, 6, 7, 7], -1);
+      await swipeThrough(page, [6, 5, 4, 3], 1);
       expect(await page.locator('[aria-expanded=true]').count()).toBe(0);
       await restart();
       const texts = () =>
@@ -190,7 +193,7 @@ describeInBrowser('Calendar and Week', (stack) => {
       await tab(page, 'Week').click();
       await expectDay(page, 3);
       expect((await note(page, '27 January 2027').boundingBox()).width).toBe(390 - 2 * 34);
-      await swipeThrough(page, [4], -185);
+      await swipeThrough(page, [4], -1);
     });
   });
 

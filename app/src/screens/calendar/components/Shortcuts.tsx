@@ -42,5 +42,5 @@ export const Shortcuts = ({ date, today, nextReturn, onSelectDate }: ShortcutsPr
 // As tall when empty, so that the grid never moves under a finger.
 const Strip = styled(Row)`
   min-height: ${TOUCH_TARGET}px;
-  margin: -12px 4px -14px;
+  margin: -4px 4px -14px;
 `;

@@ -1,15 +1,11 @@
 import type { DayCard, IsoDate } from '@sonaluna/domain';
 import { useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRef,
-} from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import { Fill } from '../../../components';
 import { SwipeArea } from '../../../components/transits/SwipeArea';
-import { yieldToScrolling } from '../../../helpers/calendar/swipe';
+import { useDaySwipe } from '../../../helpers/hooks/week/useDaySwipe';
 import { DayPage } from './DayPage';
 import { DayTabs } from './DayTabs';
 
@@ -22,16 +18,12 @@ type WeekPagerProps = {
 
 const GLIDE = { type: 'timing', duration: 280 } as const;
 
-const configureSwipe = (pan: CarouselPanGesture) => {
-  yieldToScrolling(pan);
-  pan.config.touchAction = 'pan-y';
-};
-
 export const WeekPager = ({ days, index, today, onSelectDate }: WeekPagerProps) => {
   const pager = useRef<CarouselRef>(null);
   const [firstIndex] = useState(index);
   // Not measured: a hidden tab measures as zero wide.
   const { width } = useWindowDimensions();
+  const swipe = useDaySwipe(width);
 
   const select = (chosen: number) => {
     const day = days[chosen];
@@ -56,7 +48,7 @@ export const WeekPager = ({ days, index, today, onSelectDate }: WeekPagerProps) 
         animation={GLIDE}
         style={{ width, flex: 1 }}
         keyExtractor={(day) => day.date}
-        onConfigurePanGesture={configureSwipe}
+        {...swipe}
         onSnapToItem={select}
         renderItem={({ item, index: place }) => (
           // In a browser, `inert` keeps the Tab key out of the cards that are off the screen.
