@@ -5,6 +5,9 @@ import { sampleReading } from '../support/storageSamples';
 import { expectText, tap } from './support/actions';
 import { renderApp } from './support/renderApp';
 
+// The entry that Metro takes. Worklets made from the CommonJS build capture all of React Native.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
 const wording = wordingFor('en');
 const SYDNEY = { placeName: 'Sydney', lat: -33.8679, lon: 151.2073, tz: 'Australia/Sydney' };
 const MURMANSK = { placeName: 'Murmansk', lat: 68.9792, lon: 33.0925, tz: 'Europe/Moscow' };
