@@ -9,6 +9,8 @@ const DEFAULT_MODEL = 'hf:Qwen/Qwen3-4B-GGUF/Qwen3-4B-Q4_K_M.gguf';
 const CONTEXT_TOKENS = 6144;
 /** As Qwen advises for replies without thinking. */
 const SAMPLING = { temperature: 0.7, topP: 0.8, topK: 20 };
+/** Breaks the loops that small models fall into, and leaves room to repeat a placement's name. */
+const LOOP_PENALTY = { dryRepeatPenalty: { strength: 0.8, allowedLength: 16 } };
 
 type LocalAiConfig = { env: NodeJS.ProcessEnv; dataDir: string };
 
@@ -35,7 +37,10 @@ export const startLocalAi = async ({ env, dataDir }: LocalAiConfig): Promise<Run
   const context = await model.createContext({ contextSize: { max: CONTEXT_TOKENS }, threads });
   const contextSequence = context.getSequence();
   const chatWrapper = runtime.resolveChatWrapper(model, {
-    customWrapperSettings: { qwen: { thoughts: 'discourage' } },
+    customWrapperSettings: {
+      qwen: { thoughts: 'discourage' },
+      jinjaTemplate: { reasoning: false },
+    },
   });
 
   const answer = async (request: ChatRequest, signal: AbortSignal) => {
@@ -44,7 +49,13 @@ export const startLocalAi = async ({ env, dataDir }: LocalAiConfig): Promise<Run
     );
     const systemPrompt = messageOf(request, 'system');
     const session = new runtime.LlamaChatSession({ contextSequence, chatWrapper, systemPrompt });
-    const settings = { ...SAMPLING, grammar, maxTokens: request.max_tokens, signal };
+    const settings = {
+      ...SAMPLING,
+      ...LOOP_PENALTY,
+      grammar,
+      maxTokens: request.max_tokens,
+      signal,
+    };
     const { responseText, stopReason } = await session
       .promptWithMeta(messageOf(request, 'user'), settings)
       .finally(() => session.dispose());

@@ -34,16 +34,23 @@ const reading = ({ locale, placements, dream }: DreamMaterial) => {
   const image = pickImage(dream, locale);
   return {
     centralImage: image.charAt(0).toUpperCase() + image.slice(1),
-    meanings: placements.slice(0, 3).map(({ body, name, meaning }, at) => ({
+    meanings: placements.slice(0, 3).map(({ body, name, explanation }, at) => ({
+      dreamSymbol: image,
       body,
-      text: sentences(locale, at === 0 ? words.notice : '', words.meaning(image, name), meaning),
+      twoSentenceMeaning: sentences(
+        locale,
+        at === 0 ? words.notice : '',
+        words.meaning(image, name),
+        explanation,
+      ),
     })),
     questions: words.questions(image),
     needsSupport: false,
   };
 };
 
-const section = ({ name, meaning }: BriefedPlacement) => (meaning ? [`## ${name}`, meaning] : []);
+const section = ({ name, explanation }: BriefedPlacement) =>
+  explanation ? [`## ${name}`, explanation] : [];
 
 const chapter = ({ locale, placements }: Material) => ({
   title: placements[0]?.name,

@@ -45,3 +45,6 @@ if (config.ai === 'stand-in') console.log('For a real model, set DEV_AI=local or
 console.log(`\nModel: ${model}`);
 console.table(summarize(trials));
 if (config.ai === 'stand-in') console.log('For a real model, set DEV_AI=local or AI_BASE_URL.');
+console.log(`\nModel: ${model}`);
+console.table(summarize(trials));
+if (config.ai === 'stand-in') console.log('For a real model, set DEV_AI=local or AI_BASE_URL.');

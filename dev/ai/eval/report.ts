@@ -34,8 +34,8 @@ export const summarize = (trials: Trial[]) => {
 
 export const describeTrial = ({ tries, valid, ms }: Trial): string =>
   [
-    ...tries.flatMap(({ value, faults }, at) => [
-      `  Try ${at + 1}: ${value?.centralImage ?? '(unreadable)'}`,
+    ...tries.flatMap(({ text, value, faults }, at) => [
+      `  Try ${at + 1}: ${value?.centralImage ?? text}`,
       ...(value?.meanings.map((text, index) => `    ${value.linkedBodies[index]}: ${text}`) ?? []),
       ...(value?.questions.map((question) => `    ? ${question}`) ?? []),
       ...faults.map(({ kind, correction }) => `    Refused (${kind}): ${correction}`),

@@ -17,7 +17,7 @@ import { createLog } from '../../../server/src/log';
 import { filterDream } from '../../../server/src/privacy';
 import { EVAL_DREAMS } from './dreams';
 
-/** Long, so that a slow computer still shows what the model can write. */
+/** For slow computers: two tries of the five minutes for which `fetch` waits at most. */
 const EVAL_TIMEOUT_MS = 10 * MINUTE_MS;
 
 const BIRTHS: Omit<BirthDetails, 'placeName' | 'timeUnknown'>[] = [
@@ -45,7 +45,7 @@ export const EVAL_CASES = LOCALES.flatMap((locale) =>
 
 export type Trial = {
   locale: Locale;
-  tries: { value?: Reading; faults: Fault[] }[];
+  tries: { text: string; value?: Reading; faults: Fault[] }[];
   valid: boolean;
   inTime: boolean;
   ms: number;
@@ -72,7 +72,7 @@ export const runTrial = async (
   const tries: Trial['tries'] = [];
   const complete: AiClient['complete'] = async (request, signal) => {
     const reply = await ai.complete(request, signal);
-    tries.push(review(commission, reply));
+    tries.push({ text: reply.text, ...review(commission, reply) });
     return reply;
   };
   const parts = {

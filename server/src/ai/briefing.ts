@@ -2,7 +2,7 @@ import { wordingFor, type Chart, type ChartPoint, type Locale } from '@sonaluna/
 
 import { chartFacts, type ChartFact } from './chartFacts';
 
-export type BriefedPlacement = ChartFact & { name: string; meaning?: string };
+export type BriefedPlacement = ChartFact & { name: string; explanation?: string };
 
 /** Close to Qwen3's tokenizer in all five languages. */
 export const estimateTokens = (text: string): number => {
@@ -16,10 +16,11 @@ const describe = ({ body, sign, house }: ChartFact, locale: Locale) => {
   const words = wordingFor(locale);
   const title = sign ? words.placementTitle(body, sign) : words.pointName(body);
   const text = sign ? words.placementText(body, sign) : words.pointText(body);
-  if (!house || body === 'ascendant' || body === 'midheaven') return { name: title, meaning: text };
+  if (!house || body === 'ascendant' || body === 'midheaven')
+    return { name: title, explanation: text };
   return {
     name: `${title}${locale === 'zh' ? '，' : ', '}${words.houseName(house)}`,
-    meaning: `${text} ${words.bodyInHouseText(body, house)}`,
+    explanation: `${text} ${words.bodyInHouseText(body, house)}`,
   };
 };
 
@@ -37,12 +38,12 @@ export const briefPlacements = (
   const described = points
     .flatMap((point) => facts.filter(({ body }) => body === point))
     .map((fact) => {
-      const { name, meaning } = describe(fact, locale);
-      return { named: { ...fact, name }, meaning };
+      const { name, explanation } = describe(fact, locale);
+      return { named: { ...fact, name }, explanation };
     });
   let left = tokens - estimateTokens(JSON.stringify(described.map(({ named }) => named)));
-  return described.map(({ named, meaning }, at) => {
-    left -= estimateTokens(JSON.stringify({ meaning }));
-    return at === 0 || (at < explained && left >= 0) ? { ...named, meaning } : named;
+  return described.map(({ named, explanation }, at) => {
+    left -= estimateTokens(JSON.stringify({ explanation }));
+    return at === 0 || (at < explained && left >= 0) ? { ...named, explanation } : named;
   });
 };

@@ -22,7 +22,7 @@ const LAST_WORDS: Record<Locale, string> = {
 
 /** Rules that hold for readings and chapters alike. */
 export const SHARED_RULES = `- Be warm and plain. Offer possibilities ("may", "perhaps"). Predict nothing, diagnose nothing, and give no medical, legal or financial advice.
-- The placements are all that is known of the chart. Name each exactly as given, and add no detail that it lacks.`;
+- The placements are all that is known of the chart. Name each exactly as given, and add no detail that it lacks. Their explanations are background: never copy them.`;
 
 /** What the model writes from. */
 export type Material = { locale: Locale; placements: BriefedPlacement[] };

@@ -26,7 +26,7 @@ const withoutLinks = (markdown: string) =>
 const replySchema = object({ title: proseField(), body: proseField() });
 
 const instructionsFor = (language: string) =>
-  `You write one chapter of the Book of Destiny, a personal narrative drawn from the reader's natal chart, for self-reflection. You get JSON: the chart's "placements" that bear on the chapter, with their meanings.
+  `You write one chapter of the Book of Destiny, a personal narrative drawn from the reader's natal chart, for self-reflection. You get JSON: the chart's "placements" that bear on the chapter, with explanations.
 
 Reply with one JSON object, every text in ${language}:
 - "title": an evocative title of 2 to 6 words, with no chapter number.

@@ -27,11 +27,11 @@ const BODIES_BY_FEELING: Record<Feeling, Body[]> = {
 
 const instructionsFor = (language: string) => {
   const { min, max } = READING_ITEMS;
-  return `You interpret a dream against the dreamer's natal chart, for self-reflection. You get JSON: the chart's "placements" with their meanings, the "feeling" on waking, and the "dream".
+  return `You interpret a dream against the dreamer's natal chart, for self-reflection. You get JSON: the chart's "placements" with explanations, the "feeling" on waking, and the "dream".
 
 Reply with one JSON object, every text in ${language}:
-- "centralImage": the most vivid thing in the dream, in 2 to 8 words taken from it.
-- "meanings": ${min} to ${max} objects, each on a different placement. "body" is that placement's id. "text" is two or three sentences: take one detail of the dream, name the placement, and say what the two together may mean in waking life.
+- "centralImage": the one most vivid thing in the dream, as a short phrase in its words.
+- "meanings": ${min} to ${max} objects, each on a different symbol and placement. "dreamSymbol" is one thing seen in the dream, in one to three words. "body" is the id of the placement that suits it best. "twoSentenceMeaning" names the symbol and the placement, and says what the two together may mean in waking life.
 - "questions": ${min} to ${max} short open questions for the dreamer about details of this dream.
 - "needsSupport": true only if the writer says that they harm themselves or want to die in waking life. Death or violence inside a dream is false.
 
@@ -42,15 +42,18 @@ ${SHARED_RULES}
 - Words in square brackets stand for private details. Never copy them; say "someone" or "a place".`;
 };
 
+// Spelt out as steps, since small models copy any example, and otherwise the explanations.
+const TASK =
+  'Interpret this dream. Each meaning is two short sentences: first say what the symbol may stand for, then name the placement and say how it colours that.';
+
 export const dreamPrompt = ({ dream, feeling, locale }: DreamToRead, chart: Chart): Prompt => {
   const instructions = instructionsFor(LANGUAGE_NAMES[locale]);
-  const task = 'Interpret this dream.';
   const bodies = new Set<Body>(['moon', ...BODIES_BY_FEELING[feeling], 'neptune', ...BODIES]);
-  const tokens = PROMPT_TOKENS - estimateTokens(instructions + task + dream);
+  const tokens = PROMPT_TOKENS - estimateTokens(instructions + TASK + dream);
   const placements = briefPlacements(chart, [...bodies], locale, {
     tokens,
     explained: EXPLAINED_BODIES,
   });
   const material: DreamMaterial = { locale, placements, feeling, dream };
-  return { instructions, material, task };
+  return { instructions, material, task: TASK };
 };

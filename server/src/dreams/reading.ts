@@ -20,8 +20,11 @@ const FORMAT = {
     centralImage: jsonText('The central image of the dream, in a few of its own words'),
     meanings: jsonList(
       jsonObject({
+        // Never shown. Writing it first keeps the model on the dream.
+        dreamSymbol: jsonText('One thing seen in the dream'),
         body: { ...jsonText('The natal body that this meaning draws on'), enum: BODIES },
-        text: jsonText('A possible meaning that links the dream to that placement'),
+        // Small models heed a length in the key, and ramble past one in the prompt.
+        twoSentenceMeaning: jsonText('A possible meaning that links the dream to that placement'),
       }),
     ),
     questions: jsonList(jsonText('An open question for reflection')),
@@ -33,8 +36,10 @@ const FORMAT = {
 };
 
 // Not every server enforces the schema, so a meaning may come as bare text that names its body.
-const meaningSchema = object({ body: mixed().nullable(), text: proseField() })
-  .transform((value: unknown) => (typeof value === 'string' ? { text: value } : value))
+const meaningSchema = object({ body: mixed().nullable(), meaning: proseField() })
+  .transform((value: unknown) => (typeof value === 'string' ? { meaning: value } : value))
+  .from('text', 'meaning')
+  .from('twoSentenceMeaning', 'meaning')
   .required();
 
 const replySchema = object({
@@ -65,9 +70,10 @@ export const commissionReading = (toRead: DreamToRead, chart: Chart): Commission
     read: (json) => {
       const { centralImage, meanings, questions, needsSupport } = replySchema.validateSync(json);
       return {
-        centralImage,
-        meanings: meanings.map(({ text }) => text),
-        linkedBodies: meanings.map(({ body, text }) => linkedBody(body, text, reader)),
+        // Small models take "image" for a file name.
+        centralImage: centralImage.replace(/\.(jpe?g|png)$/, '').replaceAll('_', ' '),
+        meanings: meanings.map(({ meaning }) => meaning),
+        linkedBodies: meanings.map(({ body, meaning }) => linkedBody(body, meaning, reader)),
         questions,
         needsSupport: needsSupport === true,
       };

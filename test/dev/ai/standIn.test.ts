@@ -78,7 +78,7 @@ describe.each(LOCALES)('in %s', (locale) => {
         const placements = BODIES.map((body) => ({ body, sign, house }));
         const chart = { placements, ascendant: angle, midheaven: angle } as Chart;
         return briefPlacements(chart, [...BODIES, ...ANGLES], locale)
-          .map(({ name, meaning }) => `${name}. ${meaning}`)
+          .map(({ name, explanation }) => `${name}. ${explanation}`)
           .filter(
             (text) => findFaults({ heading: '', passages: [text] }, { chart, locale }).length > 0,
           );

@@ -26,8 +26,8 @@ it.each(LOCALES)("fits the longest dream in %s, whole, into Ollama's default con
 
 it('explains the Moon and the bodies that bear on the feeling, as far as the dream leaves room', () => {
   const explained = (characters: number) =>
-    promptFor('zh', characters).material.placements.flatMap(({ body, meaning }) =>
-      meaning ? body : [],
+    promptFor('zh', characters).material.placements.flatMap(({ body, explanation }) =>
+      explanation ? body : [],
     );
   expect(explained(400)).toEqual(['moon', 'saturn', 'venus', 'neptune', 'sun']);
   expect(explained(DREAM_MAX_CHARACTERS)).toEqual(['moon']);

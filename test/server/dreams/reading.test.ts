@@ -13,7 +13,8 @@ const submit = async (changes = {}) =>
   (await server.premium({ profile: true })).post('/dreams', { ...sampleDream(), ...changes });
 
 const venus = { body: 'venus', text: 'The key may be something that you want.' };
-const meaning = (text: string, body = 'moon') => answering({ meanings: [{ body, text }, venus] });
+const meaning = (text: string, body = 'moon') =>
+  answering({ meanings: [{ body, meaning: text }, venus] });
 
 it('gives an image, meanings with their bodies, questions and the time of the next dream', async () => {
   const { body } = await submit();
@@ -59,6 +60,11 @@ describe('a usable reply', () => {
     const { body } = await submit();
     expect(body).toMatchObject({ meanings, linkedBodies: ['mars', 'saturn'], needsSupport: false });
     expect(body).not.toHaveProperty('mood');
+  });
+
+  it('may spell its image like a file name', async () => {
+    ai.play(answering({ centralImage: 'flooded_library.jpg' }));
+    expect((await submit()).body.centralImage).toBe('flooded library');
   });
 
   it('links a meaning to the body that its text speaks of', async () => {
