@@ -30,6 +30,11 @@ const serveInstalledFiles = async (route: Route) =>
     ? route.abort('internetdisconnected')
     : route.fulfill({ response: await route.fetch() });
 
+// Runs in the page. Playwright's `storageState` can cut a large seed short.
+const fillStorage = (items: Record<string, string>) => {
+  for (const [key, value] of Object.entries(items)) window.localStorage.setItem(key, value);
+};
+
 /** The app on a phone of its own: 390×844, light, English and in London unless told otherwise. */
 export const openApp = async (browser: Browser, stack: ChildStack, options: AppOptions = {}) => {
   const { as, birth, seed, localStorage, beforeLoad, locale = 'en-US', ...rest } = options;
@@ -41,16 +46,11 @@ export const openApp = async (browser: Browser, stack: ChildStack, options: AppO
     email,
     locale: matchLocale([locale]),
   });
-  const items = Object.entries({ ...seeded, ...localStorage }).map(([name, value]) => ({
-    name,
-    value,
-  }));
 
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/London',
     locale,
-    storageState: { cookies: [], origins: [{ origin: stack.url, localStorage: items }] },
     ...device,
   });
   // Under Metro, an edit would otherwise reload the app in mid-test.
@@ -81,8 +81,10 @@ export const openApp = async (browser: Browser, stack: ChildStack, options: AppO
   const setRoute = (handler: (route: Route) => Promise<void>, isOn: boolean) =>
     isOn ? context.route('**', handler) : context.unroute('**', handler);
 
+  const seeding = await page.addInitScript(fillStorage, { ...seeded, ...localStorage });
   await beforeLoad?.(page);
   await restart();
+  await seeding.dispose();
   return {
     page,
     /** The signed-in person's address; for the others, one that no one has used. */
