@@ -60,7 +60,7 @@ describe('the month', () => {
     await tap(/Choose another month/);
     for (let decade = 0; decade < 8; decade++) await tap('Ten years on');
     expect(screen.getByLabelText('Next year')).toBeDisabled();
-    await tap('December 2100');
+    await tap('Dec');
     await expectText('Wednesday, December 1');
     expect(screen.getByLabelText('Next month')).toBeDisabled();
   });

@@ -9,6 +9,7 @@ export * from './feedback/Notice';
 export * from './feedback/Overlays';
 export * from './feedback/Sheet';
 export * from './feedback/SmallPrint';
+export * from './form/BareInput';
 export * from './form/Checkbox';
 export * from './form/FieldFrame';
 export * from './form/LanguageField';

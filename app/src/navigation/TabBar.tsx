@@ -52,14 +52,15 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
 
 const Bar = styled.View<{ $bottom: number }>`
   flex-direction: row;
-  padding-bottom: ${({ $bottom }) => $bottom}px;
+  padding: 0 4px ${({ $bottom }) => $bottom}px;
   border-top-width: 1px;
   border-top-color: ${({ theme }) => theme.colors.rule};
   background-color: ${({ theme }) => theme.colors.card};
 `;
 
 const Tab = styled(Touchable)`
-  flex: 1;
+  flex-grow: 1;
+  flex-shrink: 1;
   align-items: center;
   gap: 3px;
   padding: 7px 0 8px;

@@ -7,8 +7,8 @@ import {
   toBirth,
   toBirthplace,
   toValues,
-} from '../../../app/src/helpers/hooks/birth/birthForm';
-import { formatUtcOffset, parseUtcOffset } from '../../../app/src/helpers/hooks/birth/utcOffset';
+} from '../../../app/src/helpers/birth/birthForm';
+import { formatUtcOffset, parseUtcOffset } from '../../../app/src/helpers/birth/utcOffset';
 import { isSameBirth } from '../../../app/src/helpers/utils/sameBirth';
 import { SAMPLE_PROFILE } from '../../../dev/sampleProfile';
 

@@ -47,7 +47,7 @@ export const ChartExplorer = ({
           {header}
           <KeyPoints {...shared} />
         </Column>
-        <WheelCard $isCentered>
+        <WheelCard>
           <Wheel size={wheelSize} chosen={chosen} {...shared} />
           <Legend />
         </WheelCard>
@@ -61,5 +61,6 @@ export const ChartExplorer = ({
 };
 
 const WheelCard = styled(Card)`
+  align-items: center;
   padding: 0;
 `;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { styled } from 'styled-components/native';
 
 import { RADIUS } from '../../constants/theme';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { Column } from '../layouts/Boxes';
+import { Layer } from '../layouts/Layer';
 import { AppText, Heading } from '../typography/AppText';
 
 type DialogProps = {
@@ -18,7 +18,7 @@ type DialogProps = {
   children?: ReactNode;
 };
 
-/** Shown while mounted. Android's back button closes it. */
+/** Shown while mounted. */
 export const Dialog = ({
   title,
   message,
@@ -29,14 +29,7 @@ export const Dialog = ({
 }: DialogProps) => {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <Scrim behavior="padding">
         <Panel keyboardShouldPersistTaps="handled">
           <Content $gap={14}>
@@ -52,7 +45,7 @@ export const Dialog = ({
           </Content>
         </Panel>
       </Scrim>
-    </Modal>
+    </Layer>
   );
 };
 

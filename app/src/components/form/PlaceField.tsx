@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, type TextInput } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 
-import { splitPlaceName, toBirthplace, type Birthplace } from '../../helpers/hooks/birth/birthForm';
+import { splitPlaceName, toBirthplace, type Birthplace } from '../../helpers/birth/birthForm';
 import { usePlaceSearch } from '../../helpers/hooks/birth/usePlaceSearch';
 import { IconButton } from '../buttons/IconButton';
 import { Column, Row } from '../layouts/Boxes';
 import { Icon } from '../typography/Icon';
+import { BareInput } from './BareInput';
 import { FieldBox, FieldFrame } from './FieldFrame';
 import { PlaceResults } from './PlaceResults';
 
@@ -23,7 +24,7 @@ type PlaceFieldProps = {
 
 export const PlaceField = ({ value, onChange, onNeedRoom, error }: PlaceFieldProps) => {
   const { t } = useTranslation();
-  const { type, colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const [isFocused, setIsFocused] = useState(false);
@@ -63,9 +64,6 @@ export const PlaceField = ({ value, onChange, onNeedRoom, error }: PlaceFieldPro
               enterKeyHint="search"
               autoComplete="off"
               autoCorrect={false}
-              placeholderTextColor={colors.muted}
-              keyboardAppearance={isDark ? 'dark' : 'light'}
-              style={{ ...type.input, lineHeight: undefined }}
             />
             {search.isSearching && (
               <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
@@ -91,11 +89,8 @@ const Line = styled(Row)`
   padding: 0 2px 0 16px;
 `;
 
-const Input = styled.TextInput`
+const Input = styled(BareInput)`
   flex: 1;
   min-width: 0;
   padding: 14px 0 14px 10px;
-  color: ${({ theme }) => theme.colors.text};
-  outline-width: 0;
-  outline-style: solid;
 `;

@@ -1,7 +1,7 @@
 import type { Place } from '@sonaluna/domain';
 import { useTranslation } from 'react-i18next';
 
-import { areaOf } from '../../helpers/hooks/birth/birthForm';
+import { areaOf } from '../../helpers/birth/birthForm';
 import type { usePlaceSearch } from '../../helpers/hooks/birth/usePlaceSearch';
 import { ListRow } from '../buttons/ListRow';
 import { Notice } from '../feedback/Notice';

@@ -6,9 +6,10 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
-import { styled, useTheme } from 'styled-components/native';
+import { styled } from 'styled-components/native';
 
 import { useFieldError } from '../../helpers/hooks/useFieldError';
+import { BareInput } from './BareInput';
 import { FieldBox, FieldFrame } from './FieldFrame';
 
 type TextFieldProps<Values extends FieldValues, Checked> = TextInputProps & {
@@ -32,12 +33,11 @@ export const TextField = <Values extends FieldValues, Checked>({
   const { field, fieldState } = useController({ control, name });
   const error = useFieldError(fieldState.error);
   const [isFocused, setIsFocused] = useState(false);
-  const { type, colors, isDark } = useTheme();
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <FieldBox $isFocused={isFocused} $hasError={fieldState.invalid}>
-        <BareInput
+        <Input
           aria-label={label}
           value={field.value}
           onChangeText={(text) => {
@@ -46,10 +46,7 @@ export const TextField = <Values extends FieldValues, Checked>({
           }}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          placeholderTextColor={colors.muted}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          // iOS pushes a single line off centre when it has a line height.
-          style={props.multiline ? type.reading : { ...type.input, lineHeight: undefined }}
+          variant={props.multiline ? 'reading' : 'input'}
           {...props}
         />
         {footer}
@@ -58,10 +55,7 @@ export const TextField = <Values extends FieldValues, Checked>({
   );
 };
 
-const BareInput = styled.TextInput`
+const Input = styled(BareInput)`
   padding: 14px 16px;
-  color: ${({ theme }) => theme.colors.text};
-  outline-width: 0;
-  outline-style: solid;
-  ${({ multiline }) => multiline && 'min-height: 156px; text-align-vertical: top;'}
+  ${({ multiline }) => multiline && 'min-height: 156px;'}
 `;

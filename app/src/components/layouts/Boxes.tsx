@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { styled } from 'styled-components/native';
+import { View, type ViewProps } from 'react-native';
+import { styled, useTheme } from 'styled-components/native';
 
 import { RADIUS } from '../../constants/theme';
 
@@ -31,9 +32,12 @@ export const Page = styled(Fill)`
 `;
 
 // As CSS, the shadow would become the iOS-only shadow* props.
-export const Card = styled(Column).attrs(({ theme }) => ({
-  style: { boxShadow: `0 4px 16px ${theme.colors.shadow}` },
-}))`
+const Lifted = ({ style, ...props }: ViewProps) => (
+  <View style={[{ boxShadow: `0 4px 16px ${useTheme().colors.shadow}` }, style]} {...props} />
+);
+
+export const Card = styled(Lifted)<{ $gap?: number }>`
+  gap: ${({ $gap = 0 }) => $gap}px;
   padding: 16px;
   border-radius: ${RADIUS.card}px;
   border-width: 1px;

@@ -2,12 +2,13 @@ import { countCharacters, NOTE_MAX_CHARACTERS } from '@sonaluna/domain';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled, useTheme } from 'styled-components/native';
+import { styled } from 'styled-components/native';
 
 import { RADIUS, TOUCH_TARGET } from '../../constants/theme';
 import { useLocale } from '../../helpers/hooks/useLocale';
 import type { DayNote } from '../../store/mobx/DayNote';
 import { useStores } from '../../store/StoresContext';
+import { BareInput } from '../form/BareInput';
 import { Row } from '../layouts/Boxes';
 import { AppText } from '../typography/AppText';
 import { SaveStatus } from './SaveStatus';
@@ -28,7 +29,6 @@ export const NoteField = observer(
     const { t } = useTranslation();
     const { notes } = useStores();
     const { dates } = useLocale();
-    const { type, colors, isDark } = useTheme();
     const [isFocused, setIsFocused] = useState(false);
     const [caret, setCaret] = useState(isFocusedAtEnd ? day.text.length : undefined);
     const length = countCharacters(day.text);
@@ -60,9 +60,7 @@ export const NoteField = observer(
             void notes.leave(day.date);
           }}
           placeholder={day.phase === 'ready' ? t('notes.editor.placeholder') : undefined}
-          placeholderTextColor={colors.muted}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          style={isPage ? type.reading : type.body}
+          variant={isPage ? 'reading' : 'body'}
           $isPage={isPage}
         />
         {length >= COUNTER_FROM && (
@@ -86,15 +84,9 @@ const Header = styled(Row)`
   padding: 10px 14px 0;
 `;
 
-// A phone's field grows with its text; field-sizing makes a browser's do the same.
-const Input = styled.TextInput<{ $isPage: boolean }>`
+const Input = styled(BareInput)<{ $isPage: boolean }>`
   min-height: ${({ $isPage }) => ($isPage ? 200 : TOUCH_TARGET)}px;
   padding: 6px 14px 12px;
-  color: ${({ theme }) => theme.colors.text};
-  text-align-vertical: top;
-  outline-width: 0;
-  outline-style: solid;
-  field-sizing: content;
 `;
 
 const Counter = styled(AppText)`

@@ -1,7 +1,6 @@
 import type { IsoDate } from '@sonaluna/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
@@ -9,6 +8,7 @@ import { GUTTER } from '../../constants/theme';
 import { useLocale } from '../../helpers/hooks/useLocale';
 import { Button } from '../buttons/Button';
 import { Fill, Page, Row } from '../layouts/Boxes';
+import { Layer } from '../layouts/Layer';
 import { Scroller } from '../layouts/Screen';
 import { Heading } from '../typography/AppText';
 
@@ -21,14 +21,7 @@ export const NotePage = ({ date, onClose, children }: NotePageProps) => {
   const title = useLocale().dates.full(date);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <Page>
         <Bar $top={top}>
           <Fill>
@@ -38,7 +31,7 @@ export const NotePage = ({ date, onClose, children }: NotePageProps) => {
         </Bar>
         <Scroller>{children}</Scroller>
       </Page>
-    </Modal>
+    </Layer>
   );
 };
 

@@ -1,6 +1,7 @@
 import type { BirthDetails } from '@sonaluna/domain';
 import { useTranslation } from 'react-i18next';
 
+import { splitPlaceName } from '../birth/birthForm';
 import { useLocale } from './useLocale';
 
 /** "14 May 1990, 09:30 · London" */
@@ -15,7 +16,7 @@ export const useBirthLine = () => {
     return t('common.birthLine', {
       date: dates.full(birthDate),
       time: utcOffset ? `${time} (${utcOffset})` : time,
-      place: placeName,
+      place: splitPlaceName(placeName).town,
     });
   };
 };

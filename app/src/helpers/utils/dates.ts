@@ -6,7 +6,7 @@ import 'moment/locale/pt-br';
 import 'moment/locale/ru';
 import 'moment/locale/zh-cn';
 
-import { formatUtcOffset } from '../hooks/birth/utcOffset';
+import { formatUtcOffset } from '../birth/utcOffset';
 
 // Importing a locale makes it the global one.
 moment.locale('en');

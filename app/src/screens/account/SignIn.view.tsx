@@ -7,6 +7,7 @@ import {
   Card,
   Column,
   FailureNotice,
+  Fill,
   Icon,
   Medallion,
   OfflineNotice,
@@ -31,11 +32,13 @@ export const SignInView = ({ purpose, sentTo, isOnline, ...props }: SignInViewPr
           <Medallion size={48}>
             <Icon name={sentTo ? 'inbox' : 'mail'} tone="primary" />
           </Medallion>
-          <AppText>
-            {sentTo
-              ? t('account.codeSent', { email: sentTo, ...CODE_FIGURES })
-              : t(`account.${purpose}.intro`)}
-          </AppText>
+          <Fill>
+            <AppText>
+              {sentTo
+                ? t('account.codeSent', { email: sentTo, ...CODE_FIGURES })
+                : t(`account.${purpose}.intro`)}
+            </AppText>
+          </Fill>
         </Row>
       </Card>
       {sentTo ? (

@@ -62,7 +62,6 @@ export const LibraryScreen = observer(() => {
               <Row key={book.id} $gap={0}>
                 <Fill>
                   <ListRow
-                    icon="book"
                     title={nameOf(book)}
                     subtitle={birthLine(book.birth)}
                     onPress={() => go.savedBook(book.id)}

@@ -2,7 +2,7 @@ import type { BirthDetails } from '@sonaluna/domain';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, FailureNotice, Footnote, Notice } from '../../components';
-import { splitPlaceName } from '../../helpers/hooks/birth/birthForm';
+import { splitPlaceName } from '../../helpers/birth/birthForm';
 import type { useCalendar } from '../../helpers/hooks/calendar/useCalendar';
 import { CalendarActions } from './components/CalendarActions';
 import { DayPanel } from './components/DayPanel';

@@ -12,7 +12,7 @@ import {
   Scroller,
 } from '../../components';
 import { ChartExplorer } from '../../components/chart/ChartExplorer';
-import { splitPlaceName } from '../../helpers/hooks/birth/birthForm';
+import { splitPlaceName } from '../../helpers/birth/birthForm';
 import { useReturnChart } from '../../helpers/hooks/calendar/useReturnChart';
 import { useLocale } from '../../helpers/hooks/useLocale';
 import { dateInZone } from '../../helpers/utils/dates';

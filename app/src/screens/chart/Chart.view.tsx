@@ -57,4 +57,5 @@ const Summary = styled(Touchable)`
   gap: 8px;
   min-height: ${TOUCH_TARGET}px;
   margin: -8px 4px -12px;
+  padding: 8px 0;
 `;

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -11,6 +12,7 @@ import {
   Screen,
   Touchable,
   WaitingCard,
+  type ScrollerRef,
 } from '../../components';
 import type { useDreamForm } from '../../helpers/hooks/dreams/useDreamForm';
 import { AiPreview } from './components/AiPreview';
@@ -23,6 +25,7 @@ type DreamsViewProps = ReturnType<typeof useDreamForm>;
 export const DreamsView = (props: DreamsViewProps) => {
   const { t } = useTranslation();
   const { text, preview, latest, isResting, isOnline } = props;
+  const scroller = useRef<ScrollerRef>(null);
   const latestCard = latest && (
     <Touchable onPress={props.onOpenLatest}>
       <CentralImage reading={latest} isLink />
@@ -31,7 +34,7 @@ export const DreamsView = (props: DreamsViewProps) => {
   const leadsWithLatest = isResting || !isOnline;
 
   return (
-    <Screen title={t('tabs.dreams')} isInTabs>
+    <Screen title={t('tabs.dreams')} isInTabs scrollRef={scroller}>
       {props.isWaiting ? (
         <WaitingCard title={t('dreams.waiting')} text={t('dreams.waitingHint')} />
       ) : (
@@ -40,7 +43,14 @@ export const DreamsView = (props: DreamsViewProps) => {
           {isResting && <Countdown />}
           <DreamFields {...props} />
           {props.isUnsaved && <NotSavedNotice onRetry={props.onSave} />}
-          {preview && <AiPreview text={text} preview={preview} onToggleWord={props.onToggleWord} />}
+          {preview && (
+            <AiPreview
+              text={text}
+              preview={preview}
+              onToggleWord={props.onToggleWord}
+              onAppear={(y) => scroller.current?.scrollTo({ y })}
+            />
+          )}
           {preview?.needsSupport && <Notice icon="heart" text={t('dreams.support')} />}
           <Footnote icon="shield" text={t('dreams.privacy')} />
           <Sending {...props} />

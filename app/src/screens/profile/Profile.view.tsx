@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Disclaimer, LanguageField, ListCard, ListRow, Screen } from '../../components';
 import type { useProfileActions } from '../../helpers/hooks/account/useProfileActions';
 import { useBirthLine } from '../../helpers/hooks/useBirthLine';
+import { ClearDataDialog } from '../data/ClearDataDialog';
 import { AccountCard } from './components/AccountCard';
 import { PartingDialog } from './components/PartingDialog';
 
@@ -22,6 +24,7 @@ export const ProfileView = ({
 }: ReturnType<typeof useProfileActions>) => {
   const { t } = useTranslation();
   const birthLine = useBirthLine();
+  const [isClearing, setIsClearing] = useState(false);
 
   return (
     <Screen title={t('profile.title')}>
@@ -61,6 +64,12 @@ export const ProfileView = ({
           />
         )}
         <ListRow
+          icon="smartphone"
+          isDanger
+          title={t('data.clear.action')}
+          onPress={() => setIsClearing(true)}
+        />
+        <ListRow
           icon="trash-2"
           isDanger
           title={t(user ? 'profile.deleteAccount' : 'profile.deleteData')}
@@ -68,6 +77,7 @@ export const ProfileView = ({
         />
       </ListCard>
       <Disclaimer />
+      {isClearing && <ClearDataDialog onClose={() => setIsClearing(false)} />}
       {parting && (
         <PartingDialog kind={parting} onConfirm={onPart} onClose={() => onAskParting(null)} />
       )}

@@ -16,9 +16,9 @@ import {
   toBirth,
   toValues,
   type BirthValues,
-} from './birthForm';
+} from '../../birth/birthForm';
 import { useLeaveQuestion } from './useLeaveQuestion';
-import { formatUtcOffset } from './utcOffset';
+import { formatUtcOffset } from '../../birth/utcOffset';
 
 export type ClockQuestion = TimeAmbiguity & { birth: BirthDetails };
 

@@ -1,8 +1,7 @@
 import type { HouseSystem } from '@sonaluna/domain';
 
 import { useStores } from '../../../store/StoresContext';
-import { splitPlaceName } from '../birth/birthForm';
-import { formatUtcOffset } from '../birth/utcOffset';
+import { formatUtcOffset } from '../../birth/utcOffset';
 import { useBirthLine } from '../useBirthLine';
 import { useDestinations } from '../useDestinations';
 import { useTask } from '../useTask';
@@ -18,10 +17,7 @@ export const useNatalChart = () => {
   return {
     birth,
     chart,
-    birthLine: describeBirth(
-      { ...birth, placeName: splitPlaceName(birth.placeName).town },
-      formatUtcOffset(chart.utcOffsetMinutes),
-    ),
+    birthLine: describeBirth(birth, formatUtcOffset(chart.utcOffsetMinutes)),
     isPolar: chart.houseSystem !== undefined && chart.houseSystem !== birth.houseSystem,
     isRecasting: recast.isBusy,
     failure: recast.failure,

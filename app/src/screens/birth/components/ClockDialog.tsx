@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Dialog, Divided, ListRow } from '../../../components';
 import type { ClockQuestion } from '../../../helpers/hooks/birth/useBirthForm';
-import { formatUtcOffset } from '../../../helpers/hooks/birth/utcOffset';
+import { formatUtcOffset } from '../../../helpers/birth/utcOffset';
 import { useLocale } from '../../../helpers/hooks/useLocale';
 
 type ClockDialogProps = ClockQuestion & { onAnswer: (choice: TimeChoice | null) => void };

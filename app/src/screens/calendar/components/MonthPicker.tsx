@@ -67,7 +67,7 @@ export const MonthPicker = ({ month, onSelect, onClose }: MonthPickerProps) => {
           <Choice
             key={one}
             $isChosen={one === month}
-            aria-label={dates.month(firstDateOf(one))}
+            accessibilityHint={dates.month(firstDateOf(one))}
             onPress={() => {
               onSelect(one);
               onClose();

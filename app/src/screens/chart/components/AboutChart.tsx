@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Column, Divider, Heading, ListCard, ListRow, Sheet } from '../../../components';
-import { formatUtcOffset } from '../../../helpers/hooks/birth/utcOffset';
+import { formatUtcOffset } from '../../../helpers/birth/utcOffset';
 import type { NatalChartProps } from '../../../helpers/hooks/chart/useNatalChart';
 import { useLocale } from '../../../helpers/hooks/useLocale';
 

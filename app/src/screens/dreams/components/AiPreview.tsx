@@ -1,6 +1,7 @@
 import type { DreamPreviewReply } from '@sonaluna/domain';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { Text, type LayoutChangeEvent } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { AppText, Card, Heading, Icon, Row } from '../../../components';
@@ -10,10 +11,22 @@ type AiPreviewProps = {
   text: string;
   preview: DreamPreviewReply;
   onToggleWord: (word: string) => void;
+  /** Tells where the card has appeared, which on a small phone is out of view. */
+  onAppear: (top: number) => void;
 };
 
-export const AiPreview = ({ text, preview, onToggleWord }: AiPreviewProps) => {
+// Chinese may break between any two characters unless a word joiner stands there.
+const unbreakable = (text: string) =>
+  text.replaceAll(' ', '\u00A0').replace(/[\u4E00-\u9FFF]/g, '$&\u2060');
+
+export const AiPreview = ({ text, preview, onToggleWord, onAppear }: AiPreviewProps) => {
   const { t } = useTranslation();
+  const hasAppeared = useRef(false);
+
+  const handleLayout = ({ nativeEvent }: LayoutChangeEvent) => {
+    if (!hasAppeared.current) onAppear(nativeEvent.layout.y);
+    hasAppeared.current = true;
+  };
 
   const renderPiece = ({ start, written, shown, kind }: PreviewPiece) => {
     if (kind === 'gap') return shown;
@@ -27,13 +40,13 @@ export const AiPreview = ({ text, preview, onToggleWord }: AiPreviewProps) => {
       );
     return (
       <Placeholder key={start} variant="label" tone="onPrimary" {...(kind === 'chosen' && toggle)}>
-        {`\u00A0${shown}\u00A0`}
+        {unbreakable(` ${shown} `)}
       </Placeholder>
     );
   };
 
   return (
-    <Card $gap={12}>
+    <Card $gap={12} onLayout={handleLayout}>
       <Row $gap={10}>
         <Icon name="eye" size={18} tone="primary" />
         <Heading variant="strong" aria-live="polite">

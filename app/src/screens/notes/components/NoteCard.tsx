@@ -15,21 +15,23 @@ type NoteCardProps = { note: StoredNote; query: string; onOpen: (date: IsoDate) 
 export const NoteCard = observer(({ note, query, onOpen }: NoteCardProps) => {
   const { dates } = useLocale();
   const hasFailed = useStores().notes.failedDates.has(note.date);
+  const day = Number(note.date.slice(-2));
+  const weekday = dates.weekday(note.date);
   const { before, match, after } = excerptAround(writtenText(note), searchTerms(query)[0]);
 
   return (
     <Spaced
-      aria-label={`${dates.full(note.date)}: ${before}${match}${after}`}
+      aria-label={`${dates.month(note.date)}, ${day} ${weekday}: ${before}${match}${after}`}
       onPress={() => onOpen(note.date)}
     >
       <Card>
         <Row $gap={14}>
           <Day $isCentered>
             <AppText variant="heading" tone="primary">
-              {Number(note.date.slice(-2))}
+              {day}
             </AppText>
             <AppText variant="small" tone="primary">
-              {dates.weekday(note.date)}
+              {weekday}
             </AppText>
           </Day>
           <Fill $gap={6}>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled, useTheme } from 'styled-components/native';
+import { styled } from 'styled-components/native';
 
-import { Icon, IconButton, Row } from '../../../components';
+import { BareInput, Icon, IconButton, Row } from '../../../components';
 import { GUTTER, RADIUS, TOUCH_TARGET } from '../../../constants/theme';
 
 type SearchBoxProps = {
@@ -13,7 +13,6 @@ type SearchBoxProps = {
 
 export const SearchBox = ({ query, onChange, onWriteToday }: SearchBoxProps) => {
   const { t } = useTranslation();
-  const { type, colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -30,9 +29,6 @@ export const SearchBox = ({ query, onChange, onWriteToday }: SearchBoxProps) => 
           enterKeyHint="search"
           autoCapitalize="none"
           autoCorrect={false}
-          placeholderTextColor={colors.muted}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          style={{ ...type.input, lineHeight: undefined }}
         />
         {query ? (
           <IconButton
@@ -69,12 +65,9 @@ const Box = styled(Row)<{ $isFocused: boolean }>`
   background-color: ${({ theme }) => theme.colors.card};
 `;
 
-const Input = styled.TextInput`
+const Input = styled(BareInput)`
   flex: 1;
   min-width: 0;
   min-height: ${TOUCH_TARGET}px;
   padding: 0;
-  color: ${({ theme }) => theme.colors.text};
-  outline-width: 0;
-  outline-style: solid;
 `;
