@@ -1,9 +1,9 @@
 import { BODIES, wordingFor } from '@sonaluna/domain';
-import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 import { expect, it } from 'vitest';
 
 import { describeInBrowser, type AppOptions } from '../support/browser';
+import { seriousViolations } from '../support/browserAudit';
 import { castFirstChart, fillBirthForm } from '../support/browserBirth';
 
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, hasTouch: true };
@@ -17,14 +17,6 @@ const tapGlyph = async (page: Page, body: string) => {
   await page.getByRole('img', { name: /^Chart wheel/ }).tap({ trial: true });
   const { x, y, width, height } = await glyph(page, body).boundingBox();
   await page.touchscreen.tap(x + width / 2, y + height / 2);
-};
-
-const seriousFaults = async (page: Page) => {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 };
 
 describeInBrowser('birth details and the chart', (stack) => {
@@ -166,12 +158,12 @@ describeInBrowser('birth details and the chart', (stack) => {
       const { page } = await openChart({ colorScheme });
       for (const name of ['Houses', 'Aspects', 'Placements']) {
         await page.getByRole('tab', { name }).click();
-        await eventually(() => seriousFaults(page)).toEqual([]);
+        await eventually(() => seriousViolations(page)).toEqual([]);
       }
       for (const name of ['Moon: Capricorn', 'About this chart']) {
         await button(page, name).click();
         await button(page, 'Close').click({ trial: true });
-        expect(await seriousFaults(page)).toEqual([]);
+        expect(await seriousViolations(page)).toEqual([]);
         await button(page, 'Close').click();
         await page.getByRole('dialog').waitFor({ state: 'detached' });
       }
@@ -181,7 +173,7 @@ describeInBrowser('birth details and the chart', (stack) => {
       await button(page, /^Paris.*France/)
         .first()
         .waitFor();
-      expect(await seriousFaults(page)).toEqual([]);
+      expect(await seriousViolations(page)).toEqual([]);
     },
   );
 });

@@ -16,7 +16,7 @@ const tap = (page: Page, name: string | RegExp) =>
 
 const editor = (page: Page) => page.getByRole('dialog').getByRole('textbox');
 
-const openNote = async (page: Page, date = '7 January 2027') => {
+const openNote = async (page: Page, date = 'January 2027, 7 Thu') => {
   await tap(page, 'Profile');
   await tap(page, /^Notes/);
   await tap(page, new RegExp(`^${date}:`));
@@ -157,7 +157,7 @@ describeInBrowser('what the device keeps', (stack) => {
     await page.getByRole('checkbox').click();
     await tap(page, 'Continue');
 
-    await openNote(page, '21 December 2026');
+    await openNote(page, 'December 2026, 21 Mon');
     expect(await editor(page).inputValue()).toBe('Shortest day. Lit every candle we own 🕯️🌙');
   });
 
