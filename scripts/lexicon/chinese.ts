@@ -1,7 +1,6 @@
 import {
   type Characters,
   COMMON_WORD_COST,
-  LONGEST_CHINESE_WORD,
   packChineseWord,
 } from '../../server/src/privacy/lexicon/chinese';
 import type { CountedWord, Headword } from './chineseSources';
@@ -10,6 +9,7 @@ import { ownSet } from './sources';
 // Newspapers, which the counts come from, seldom mention what people dream of.
 const DEAREST_HEADWORD = 13;
 
+const LONGEST_WORD = 4;
 const COMMON_IN_NAMES = 6.9;
 const LEEWAY_AFTER_SURNAME = 1.3;
 const EVERYDAY_COUNT = 700;
@@ -50,7 +50,7 @@ export const buildChineseLexicon = (
 
   return new Map(
     words
-      .filter(({ word }) => word.length <= LONGEST_CHINESE_WORD)
+      .filter(({ word }) => word.length <= LONGEST_WORD)
       .map(({ word, count, tag }) => {
         const cost = Math.min(
           Math.log(total / count),

@@ -1,5 +1,6 @@
 import type { HiddenKind } from '@sonaluna/domain';
 
+import { allMatches } from './text/patterns';
 import { type Span, spanOf } from './text/spans';
 
 /** Findings of one kind with the same `identity` share a placeholder. */
@@ -12,7 +13,7 @@ export const findingAt = (text: string, span: Span, kind: HiddenKind): Finding =
 
 /** A pattern that needs context around the detail marks the detail as its closing group. */
 export const findMatches = (text: string, pattern: RegExp, kind: HiddenKind): Finding[] =>
-  [...text.matchAll(pattern)].map((match) => {
+  allMatches(text, pattern).map((match) => {
     const { end } = spanOf(match);
     return findingAt(text, { start: end - (match.groups?.detail ?? match[0]).length, end }, kind);
   });

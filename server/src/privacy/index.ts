@@ -1,3 +1,4 @@
-export { filterDream, loadFilter } from './filterDream';
+export { filterDream } from './filterDream';
+export { loadFilter } from './loadFilter';
 export { hasPlaceholder } from './placeholders';
 export { visibleWords } from './visibleWords';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { packGraph } from '../../../scripts/lexicon/packGraph';
-import { openWordGraph } from '../../../server/src/privacy/lexicon/wordGraph';
+import { openWordGraph, valueOf } from '../../../server/src/privacy/lexicon/wordGraph';
 import { SEED } from './cases';
 
 const word = fc.string({ unit: fc.constantFrom(...'abя梦 '), maxLength: 5 });
@@ -13,7 +13,7 @@ it('gives back the value of every packed word, and nothing for any other', () =>
     const values = new Map(pairs);
     const graph = openWordGraph(packGraph(values));
     for (const asked of [...values.keys(), ...others])
-      expect(graph(asked)).toBe(values.get(asked) ?? 0);
+      expect(valueOf(graph, asked)).toBe(values.get(asked) ?? 0);
   });
   fc.assert(property, { seed: SEED });
 });

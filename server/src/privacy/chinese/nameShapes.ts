@@ -1,125 +1,130 @@
-import { characters, COMMON_WORD_COST, lookUpChinese } from '../lexicon/chinese';
-import { anyOf } from '../text/patterns';
+import { type ChineseLexicon, COMMON_WORD_COST, mayBeName, wordCost } from '../lexicon/chinese';
+import { valueOf } from '../lexicon/wordGraph';
+import type { Support } from './context';
+import { COSTS, HINTS } from './costs';
+import { type Lattice, offer } from './segment';
+import {
+  BIG,
+  FAMILIAR_PREFIXES,
+  GRAMMAR_SURNAMES,
+  KIN_ENDINGS,
+  LAUGH,
+  NEVER_IN_NAMES,
+  NOUN_SURNAMES,
+  OLD,
+  PET_NAMES,
+  TITLE,
+} from './vocabulary';
 
-/** Proposes a name of `length` characters. A full name tells how many of them are the surname. */
-type OfferName = (length: number, cost: number, surnameLength?: number) => void;
+/** `hints` is what the names found so far take off a two-character name at each position. */
+export type Search = Support & { lexicon: ChineseLexicon; lattice: Lattice; hints: Int8Array };
 
-const LONGEST_FOREIGN_NAME = 8;
+export const LONGEST_NAME = 8;
 
-/** What each way of naming someone costs before its characters are counted. */
-const COSTS = {
-  fullName: 5,
-  shortFullName: 5.5,
-  givenName: 7.5,
-  titled: 6,
-  prefixed: 7.5,
-  doubled: 8,
-  petName: 12.5,
-  foreign: 6.5,
-  /** A character that no list of given names holds. */
-  unusual: 12.5,
-  /** A surname that is first of all a word: 白 (white), 马 (horse). */
-  nounSurname: 2.5,
-  /** A surname that is first of all "towards" or "often". */
-  grammarWord: 4,
-  /** A last character that the first foretells: 钱多多, 强哥. */
-  echo: 3,
-  /** On top of its cost as a word, for 白雪 or 小马. */
-  noun: 3.5,
+const costIn = (table: Float32Array, code: number) => table[code] ?? Infinity;
+
+const givenCost = ({ givenNames }: ChineseLexicon, code: number) =>
+  NEVER_IN_NAMES[code] ? Infinity : Math.min(costIn(givenNames, code), COSTS.unusual);
+
+const pairAt = ({ lexicon, lattice }: Search, start: number) =>
+  valueOf(lexicon.words, lattice.text, start, start + 2);
+
+/** No context makes a name of 王子 (prince), though one can of 明明 (plainly). */
+const isPlainPair = (search: Search, start: number) => {
+  const { text } = search.lattice;
+  if (
+    search.hints[start] === HINTS.repeated ||
+    text.charCodeAt(start) === text.charCodeAt(start + 1)
+  )
+    return false;
+  const pair = pairAt(search, start);
+  return !mayBeName(pair) && wordCost(pair) <= COMMON_WORD_COST;
 };
 
-const NOUNS = new Set('白黄金高江马牛龙石叶方路毛田钱熊蓝花海车房楼米门包水山云');
-const GRAMMAR_WORDS = new Set('全时向成连应满边常');
-/** Doubled, these name a child or a friend: 豆豆, 朵朵. */
-const PET_NAMES = new Set('豆朵果糖妞球贝萌甜苗圆乐欢牛毛丫壮童桃米琪悠诺');
-const KIN_ENDINGS = new Set('哥姐叔姨儿');
-const NEVER_IN_NAMES = '在把的了是说就都给被我你他她们着站坐躺蹲跑走躲问喊哭递拿跟又还';
-const LAUGHTER = '哈哈';
-const TITLE = new RegExp(
-  anyOf(`
-    老师 医生 大夫 护士 教授 教练 师傅 经理 老板 主任 校长 院长 局长 队长 书记 律师 警官 同学 先生 女士 小姐 太太 夫人
-    法官 博士 会计 师父 厂长 村长 科长 处长 班长 店长 学长 学姐 师兄 师姐 师母
-    阿姨 叔叔 伯伯 爷爷 奶奶 婆婆 大爷 大妈 大叔 大姐 大哥 姐姐 哥哥 总监 总 姐 哥 叔 姨 婶 伯 嫂
-  `),
-  'y',
-);
-
-const givenCost = (text: string, at: number) =>
-  NEVER_IN_NAMES.includes(text.charAt(at))
-    ? Infinity
-    : Math.min(characters().givenNameCost(text, at), COSTS.unusual);
+/** A name is tagged with the length of its surname, or with 0 if it is no full name. */
+const offerName = (search: Search, start: number, end: number, cost: number, tag: number) => {
+  const { lattice, before, after, hints } = search;
+  const hint = end - start === 2 ? (hints[start] ?? 0) : 0;
+  offer(lattice, start, end, cost - (before[start] ?? 0) - (after[end] ?? 0) - hint, tag);
+};
 
 /** 王建国, 李娜, 欧阳志远, 陈医生 */
-const offerWithSurname = (
-  text: string,
-  start: number,
-  surname: string,
-  rarity: number,
-  offer: OfferName,
-) => {
-  const { length } = surname;
-  const first = start + length;
-  const cost = rarity + (GRAMMAR_WORDS.has(surname) ? COSTS.grammarWord : 0);
-  const asNoun = NOUNS.has(surname) ? COSTS.nounSurname : 0;
-  const last = text[first] === text[first + 1] ? COSTS.echo : givenCost(text, first + 1);
-  offer(length + 1, COSTS.shortFullName + cost + asNoun + givenCost(text, first), length);
-  offer(length + 2, COSTS.fullName + cost + givenCost(text, first) + last, length);
+const offerWithSurname = (search: Search, start: number, length: number, rarity: number) => {
+  const {
+    lexicon,
+    lattice: { text },
+  } = search;
+  const given = start + length;
+  const surname = length === 1 ? text.charCodeAt(start) : 0;
+  const first = text.charCodeAt(given);
+  const second = text.charCodeAt(given + 1);
+  const cost = rarity + (GRAMMAR_SURNAMES[surname] ? COSTS.grammarWord : 0);
+  const withFirst = cost + givenCost(lexicon, first);
 
-  TITLE.lastIndex = first;
-  if (TITLE.test(text)) offer(TITLE.lastIndex - start, COSTS.titled + cost);
+  if (length > 1 || !isPlainPair(search, start)) {
+    const asNoun = NOUN_SURNAMES[surname] ? COSTS.nounSurname : 0;
+    offerName(search, start, given + 1, COSTS.shortFullName + withFirst + asNoun, length);
+  }
+  const last = first === second ? COSTS.echo : givenCost(lexicon, second);
+  offerName(search, start, given + 2, COSTS.fullName + withFirst + last, length);
+
+  TITLE.lastIndex = given;
+  if (TITLE.test(text)) offerName(search, start, TITLE.lastIndex, COSTS.titled + cost, 0);
 };
 
 /** 小周, 阿强, 大刘, 婷婷, 强哥, 浩然 */
-const familiarCost = (text: string, start: number) => {
-  const [first, second] = [text.charAt(start), text.charAt(start + 1)];
-  const asSurname = characters().surnameCost(text, start + 1);
-  const opening = characters().givenNameCost(text, start);
+const familiarCost = (lexicon: ChineseLexicon, first: number, second: number) => {
+  const asSurname = costIn(lexicon.surnames, second);
+  const opening = costIn(lexicon.givenNames, first);
 
-  if (first === '老') return COSTS.prefixed + asSurname;
-  if (first === '小' || first === '阿')
-    return COSTS.prefixed + Math.min(asSurname, givenCost(text, start + 1));
-  if (first === second && PET_NAMES.has(first)) return COSTS.petName;
+  if (first === OLD) return COSTS.prefixed + asSurname;
+  if (FAMILIAR_PREFIXES[first])
+    return COSTS.prefixed + Math.min(asSurname, givenCost(lexicon, second));
+  if (first === second && PET_NAMES[first]) return COSTS.petName;
   if (first === second) return opening <= COSTS.doubled ? COSTS.doubled + opening : Infinity;
 
   const asGivenName =
-    COSTS.givenName + opening + (KIN_ENDINGS.has(second) ? COSTS.echo : givenCost(text, start + 1));
-  if (first !== '大' || NOUNS.has(second)) return asGivenName;
-  return Math.min(asGivenName, COSTS.prefixed + COSTS.echo + asSurname);
+    COSTS.givenName + opening + (KIN_ENDINGS[second] ? COSTS.echo : givenCost(lexicon, second));
+  if (first !== BIG || NOUN_SURNAMES[second]) return asGivenName;
+  return Math.min(
+    asGivenName,
+    COSTS.prefixed + COSTS.echo + Math.min(asSurname, costIn(lexicon.givenNames, second)),
+  );
 };
 
 /** 迈克尔, 阿依古丽 */
-const offerForeign = (text: string, start: number, offer: OfferName) => {
-  let cost = COSTS.foreign + characters().foreignNameCost(text, start);
-  for (let length = 2; length <= LONGEST_FOREIGN_NAME && cost < Infinity; length += 1) {
-    if (text.endsWith(LAUGHTER, start + length)) return;
-    cost += characters().foreignNameCost(text, start + length - 1);
-    offer(length, cost);
+const offerForeign = (search: Search, start: number) => {
+  const {
+    lexicon,
+    lattice: { text },
+  } = search;
+  let cost = COSTS.foreign + costIn(lexicon.foreignNames, text.charCodeAt(start));
+  for (let at = start + 1; at < start + LONGEST_NAME && cost < Infinity; at += 1) {
+    const code = text.charCodeAt(at);
+    if (code === LAUGH && text.charCodeAt(at - 1) === LAUGH) return;
+    cost += costIn(lexicon.foreignNames, code);
+    offerName(search, start, at + 1, cost, 0);
   }
 };
 
 /** Proposes every name that could begin at a position. */
-export const offerNames = (text: string, start: number, offer: OfferName): void => {
-  const pair = text.slice(start, start + 2);
-  const word = lookUpChinese(text, start, start + 2);
-  const [single, double] = [
-    characters().surnameCost(text, start),
-    characters().doubleSurnames.get(pair),
-  ];
-  if (single < Infinity) offerWithSurname(text, start, text.charAt(start), single, offer);
-  if (double) offerWithSurname(text, start, pair, double, offer);
+export const offerNames = (search: Search, start: number): void => {
+  const {
+    lexicon,
+    lattice: { text },
+  } = search;
+  const first = text.charCodeAt(start);
+  const single = costIn(lexicon.surnames, first);
+  const double =
+    lexicon.opensDoubleSurname[first] && lexicon.doubleSurnames.get(text.slice(start, start + 2));
+  if (single < Infinity) offerWithSurname(search, start, 1, single);
+  if (double) offerWithSurname(search, start, 2, double);
 
-  if (word?.mayBeName) offer(2, word.cost + COSTS.noun);
-  offer(2, familiarCost(text, start));
-  offerForeign(text, start, offer);
-};
-
-/** No context makes a name of 王子 (prince), though one can of 明明 (plainly). */
-export const isPlainPair = (text: string, start: number): boolean => {
-  const word = lookUpChinese(text, start, start + 2);
-  return (
-    word !== undefined &&
-    !word.mayBeName &&
-    word.cost <= COMMON_WORD_COST &&
-    text[start] !== text[start + 1]
+  const pair = pairAt(search, start);
+  const cost = Math.min(
+    mayBeName(pair) ? wordCost(pair) + COSTS.noun : Infinity,
+    familiarCost(lexicon, first, text.charCodeAt(start + 1)),
   );
+  if (cost < Infinity && !isPlainPair(search, start)) offerName(search, start, start + 2, cost, 0);
+  offerForeign(search, start);
 };

@@ -1,23 +1,14 @@
 import { type Finding, findingAt, findMatches } from '../finding';
-import { anyOf, WORD_END, WORD_START } from '../text/patterns';
+import { allMatches, anyOf, WORD_END, WORD_START } from '../text/patterns';
 import { spanOf } from '../text/spans';
-import { COMMON_ENDING, LABEL, SPOKEN_DOT } from './domains';
 import { isFrequentWord, isOrdinaryWord } from './ordinaryWords';
-
-const PROVIDER = anyOf(`
-  gmail googlemail hotmail outlook yahoo icloud protonmail aol gmx yandex rambler uol foxmail qq
-  яндекс яндексе гмейл гмайл джимейл мейл мэйл майл рамблер
-`);
+import { AT_WORD, COMMON_ENDING, JOINT_WORD, LABEL, PROVIDER, SPOKEN_DOT } from './vocabulary';
 
 const LOCAL_PIECE = "[a-zа-я0-9_][a-zа-я0-9_.+%'-]{0,63}";
-const SPOKEN_JOINT = `(?:${SPOKEN_DOT}| ?${anyOf(`
-  underscore underline dash hyphen guion_bajo guion traço hífen
-  нижнее_подчёркивание подчёркивание дефис тире 下划线
-`)} ?)`;
+const SPOKEN_JOINT = `(?:${SPOKEN_DOT}| ?${JOINT_WORD} ?)`;
 const LOCAL = `(?<![a-zа-я0-9_])${LOCAL_PIECE}(?:${SPOKEN_JOINT}${LOCAL_PIECE}){0,3}(?: \\d{1,4})?`;
 
 const DOT = `(?:\\.| \\. ?|${SPOKEN_DOT})`;
-const AT_WORD = anyOf('at arroba собака собачка эт 艾特');
 const AT_SIGN = `(?: ?[[({<] ?(?:${AT_WORD}|@) ?[\\])}>] ?| ?(?:@|艾特) ?|#|_at_)`;
 
 const COMMON_HOST = `(?:${LABEL}${DOT}){1,4}${COMMON_ENDING}${WORD_END}`;
@@ -44,7 +35,7 @@ const isLikely = ({ groups: { local = '', site } = {} }: RegExpExecArray) =>
 
 export const findEmails = (text: string): Finding[] => {
   if (!HAS_AT.test(text)) return [];
-  const likely = [...text.matchAll(DOUBTFUL)].filter(isLikely);
+  const likely = allMatches(text, DOUBTFUL).filter(isLikely);
   return [
     ...CERTAIN.flatMap((pattern) => findMatches(text, pattern, 'email')),
     ...likely.map((match) => findingAt(text, spanOf(match), 'email')),

@@ -1,6 +1,7 @@
 import { type Finding, findMatches } from '../finding';
 import { anyOf, WORD_END, WORD_START } from '../text/patterns';
 import { isOrdinaryWord } from './ordinaryWords';
+import { SERVICE } from './vocabulary';
 
 const LETTER = '[a-zа-я0-9_]';
 const NICK = `${LETTER}{1,40}(?:[.-]${LETTER}{1,40}){0,5}`;
@@ -13,11 +14,6 @@ const MARKED = new RegExp(
   'gu',
 );
 
-const SERVICE = anyOf(`
-  instagram insta ig tiktok twitter snapchat snap telegram discord skype reddit facebook wechat vx wx
-  username handle login nick usuario perfil ник логин аккаунт инста инсте инсту инстаграме телеграм
-  телеграме телега телеге телегу тг вк 微信 微信号 微博 抖音 抖音号 小红书 账号 用户名
-`);
 const LINKING = `(?: ?${anyOf('is was as name id es era e dele dela como 是 叫 为 : , -')}){0,2} ?"?`;
 const AFTER_SERVICE = new RegExp(
   `${WORD_START}${SERVICE}(?:(?<![a-zа-я])|${WORD_END})${LINKING}${WORD_START}(?<detail>(?=[a-z_])${NICK})`,

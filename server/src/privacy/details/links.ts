@@ -2,10 +2,10 @@ import { LinkifyIt } from 'linkify-it';
 import tlds from 'tlds' with { type: 'json' };
 
 import { type Finding, findingAt, findMatches } from '../finding';
-import { anyOf, endingIn, WORD_END, WORD_START } from '../text/patterns';
-import type { Span } from '../text/spans';
-import { COMMON_ENDING, LABEL, SPOKEN_DOT } from './domains';
+import { allMatches, anyOf, endingIn, WORD_END, WORD_START } from '../text/patterns';
+import { type Span, textBefore } from '../text/spans';
 import { isFrequentWord, isOrdinaryWord } from './ordinaryWords';
+import { COMMON_ENDING, LABEL, SPOKEN_DOT } from './vocabulary';
 
 const linkify = new LinkifyIt({
   fuzzyLink: true,
@@ -17,11 +17,11 @@ const linkify = new LinkifyIt({
 
 // Chinese text and emoji follow a link with no space between.
 const NO_PART_OF_A_LINK = /[^ -~À-ɏа-я]+|(?<=[a-zа-я]):(?=[a-zа-я])|\.{2,}/g;
+const COULD_HOLD_A_LINK = /(?<![^ ])[^ ]*?(?:[.:][^ ]|\/\/)[^ ]*/g;
 const UNMISTAKABLE = /\/|^www\.|\.(?:com|net|org|info)$/;
 const BEFORE_A_LINK = endingIn(
   anyOf('visit site website web página blog link on to at en em a no'),
 );
-const CUE_REACH = 12;
 
 const LOOSE_DOT = `(?:${SPOKEN_DOT}| \\. ?)`;
 const SPOKEN = new RegExp(
@@ -41,9 +41,7 @@ const isTwoSentences = (text: string, typed: string, { start, end }: Span) => {
   if (/^\d+$/.test(ending)) return ending.startsWith('00');
   if (UNMISTAKABLE.test(text.slice(start, end)) || !labels.every(isPlain)) return false;
   if (/\.\p{Lu}\p{Ll}+$/u.test(typed.slice(start, end))) return true;
-  return (
-    isFrequentWord(ending) && !BEFORE_A_LINK.test(text.slice(Math.max(0, start - CUE_REACH), start))
-  );
+  return isFrequentWord(ending) && !BEFORE_A_LINK.test(textBefore(text, { start, end }));
 };
 
 /** "Un punto es" and "num ponto com" are plain speech. */
@@ -53,8 +51,10 @@ const isSpokenLink = (spoken: string) =>
 
 export const findLinks = (text: string, typed: string): Finding[] => {
   const spaced = text.replace(NO_PART_OF_A_LINK, (other) => ' '.repeat(other.length));
-  const written = (linkify.match(spaced) ?? []).map(({ index, lastIndex }) =>
-    findingAt(text, { start: index, end: lastIndex }, 'url'),
+  const written = allMatches(spaced, COULD_HOLD_A_LINK).flatMap(({ 0: word, index: at }) =>
+    (linkify.match(word) ?? []).map(({ index, lastIndex }) =>
+      findingAt(text, { start: at + index, end: at + lastIndex }, 'url'),
+    ),
   );
   return [
     ...written.filter((link) => !isTwoSentences(text, typed, link)),

@@ -1,21 +1,9 @@
 import { type Finding, findMatches } from '../finding';
-import { anyOf, WORD_END, WORD_START } from '../text/patterns';
-import { blankOut, spanOf } from '../text/spans';
+import { allMatches, anyOf, WORD_END, WORD_START } from '../text/patterns';
+import { blankOut, spanOf, textBefore } from '../text/spans';
 import { findSpokenNumbers } from './spokenNumbers';
+import { ACCOUNT, DOCUMENT, TELEPHONE } from './vocabulary';
 
-const DOCUMENT = anyOf(`
-  passport ssn social_security licence license card visa mastercard iban pin plate policy
-  серия паспорт паспорта паспорте снилс инн полис полиса карта карты карту пин
-  pasaporte dni nie nif curp rfc rut cédula tarjeta matrícula placa
-  passaporte cpf cnpj rg cnh cartão
-  身份证 护照 卡号 银行卡 信用卡 账号 账户 尾号 学号 工号 社保 车牌 qq
-`);
-/** Also everyday words, so they only tell what a long number is. */
-const ACCOUNT = anyOf('account id счёт счёта cuenta conta');
-const TELEPHONE = anyOf(`
-  phone tel call called calling dial dialed dialing text телефон телефона тел звони звоню звонить
-  teléfono celular móvil llama llamar telefone fone zap whatsapp liga ligar 电话 手机
-`);
 const LINKING = `(?: ?${anyOf(`
   number no num is was ending ended in to with code номер код был número era es e terminada en final 号码 号 是 为 : # № . -
 `)}){0,4} ?`;
@@ -61,7 +49,6 @@ const CAR_PLATE = new RegExp(
   'g',
 );
 
-const CUE_REACH = 30;
 const LAST_CUE = new RegExp(
   `^.*${WORD_START}(?:(?<document>${DOCUMENT}|${ACCOUNT})|${TELEPHONE})(?![a-zа-я])`,
   's',
@@ -70,13 +57,13 @@ const ID_SHAPE = /[a-wyz]|^\d{3}-\d\d-\d{4}$|\.\d{3}-\d{1,2}$|^(?:\d\D{0,3}){14}
 
 const withKind = (text: string, number: Finding): Finding => {
   const typed = text.slice(number.start, number.end);
-  const cue = LAST_CUE.exec(text.slice(Math.max(0, number.start - CUE_REACH), number.start));
+  const cue = LAST_CUE.exec(textBefore(text, number));
   const isId = !/[+(]/.test(typed) && (ID_SHAPE.test(typed) || cue?.groups?.document !== undefined);
   return isId ? { ...number, kind: 'id' } : number;
 };
 
 export const findNumbers = (whole: string): Finding[] => {
-  const text = blankOut(whole, [...whole.matchAll(HARMLESS)].map(spanOf));
+  const text = blankOut(whole, allMatches(whole, HARMLESS).map(spanOf));
   return [
     ...findMatches(text, LONG_NUMBER, 'phone').map((number) => withKind(text, number)),
     ...[SHORT_PHONE, VANITY_PHONE].flatMap((pattern) => findMatches(whole, pattern, 'phone')),

@@ -1,13 +1,7 @@
 import { type Finding, findMatches } from '../finding';
 import { anyOf, WORD_END, WORD_START } from '../text/patterns';
+import { NUMBER_WORD } from './vocabulary';
 
-const NUMBER_WORD = anyOf(`
-  zero oh one two three four five six seven eight nine double
-  cero uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince veinte treinta
-  cuarenta cincuenta sesenta setenta ochenta noventa
-  um dois quatro meia sete oito nove
-  ноль один два три четыре пять шесть семь восемь девять десять двадцать тридцать сорок девяносто сто двести триста
-`);
 const COMPOUND = '(?:dieci|veinti)[a-z]{3,6}|[а-я]{3,6}(?:надцать|ьдесят|ьсот)';
 const PART = `(?:${NUMBER_WORD}|${COMPOUND})${WORD_END}`;
 

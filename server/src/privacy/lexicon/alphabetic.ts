@@ -1,5 +1,5 @@
 import { once } from './once';
-import { readWordGraph, type WordGraph } from './wordGraph';
+import { readWordGraph, valueOf, type WordGraph } from './wordGraph';
 
 export const LATIN_LANGUAGES = ['en', 'es', 'pt'] as const;
 export type LatinLanguage = (typeof LATIN_LANGUAGES)[number];
@@ -12,7 +12,6 @@ const SENSES = [
   'word',
   /** Moon, Monday, Santa Claus */
   'figure',
-
   /** baker, river */
   'mostlyWord',
   /** rose, hope */
@@ -48,7 +47,7 @@ const graphs = once((): Record<Language, WordGraph> => ({
 
 /** What a language makes of a folded word or phrase. */
 export const lookUp = (folded: string, language: Language): Entry => {
-  const packed = graphs()[language](folded);
+  const packed = valueOf(graphs()[language], folded);
   return {
     sense: SENSES[packed & 7] ?? 'unknown',
     isVerb: (packed & TRAITS.isVerb) > 0,

@@ -1,67 +1,74 @@
-import { endingIn } from '../text/patterns';
+import { textAfter, textBefore } from '../text/spans';
+import { AFTER_WITH } from './grammar/anyLanguage';
+import { ABBREVIATING_DOT } from './sentences';
 import type { Token } from './tokens';
 
-/** A word in its sentence. `text` is the whole folded text. */
-export type Spot = { text: string; sentence: readonly Token[]; at: number; token: Token };
+type WordList =
+  | 'titles'
+  | 'relations'
+  | 'naming'
+  | 'determiners'
+  | 'locatives'
+  | 'qualifiers'
+  | 'owners'
+  | 'connectives'
+  | 'encounters';
 
-type WordList = 'titles' | 'relations' | 'naming' | 'determiners' | 'locatives' | 'qualifiers';
-
-const NEARBY_CHARACTERS = 30;
 const ASIDE = /^(?:, | ?\(| [-—] )$/;
-const AFTER_WITH = endingIn('(?:with|w/?|con|com(?: [oa])?|со?)');
 
-export const textBefore = ({ text, token: { start } }: Spot): string =>
-  text.slice(Math.max(0, start - NEARBY_CHARACTERS), start);
+export const comesAfter = (token: Token, pattern: RegExp): boolean =>
+  pattern.test(textBefore(token.text, token));
 
-export const textAfter = ({ text, token: { end } }: Spot): string =>
-  text.slice(end, end + NEARBY_CHARACTERS);
+export const comesBefore = (token: Token, pattern: RegExp): boolean =>
+  pattern.test(textAfter(token.text, token));
 
-export const isRole = ({ folded, grammar }: Token): boolean =>
-  grammar.relations.has(folded) || grammar.titles.has(folded);
+export const isRole = (token: Token | undefined): boolean =>
+  token !== undefined &&
+  (token.grammar.relations.has(token.folded) || token.grammar.titles.has(token.folded));
 
-export const follows = ({ sentence, at, token }: Spot, list: WordList): boolean =>
-  token.grammar[list].has(sentence[at - 1]?.folded ?? '') &&
-  (token.gapBefore === ' ' || (list === 'titles' && /^\. ?$/.test(token.gapBefore)));
-
-const previousFollows = (spot: Spot, list: WordList) => {
-  const token = spot.sentence[spot.at - 1];
-  return token !== undefined && follows({ ...spot, at: spot.at - 1, token }, list);
-};
+export const follows = (token: Token | undefined, list: WordList): boolean =>
+  token?.previous !== undefined &&
+  token.grammar[list].has(token.previous.folded) &&
+  (token.gapBefore === ' ' || (list === 'titles' && ABBREVIATING_DOT.test(token.gapBefore)));
 
 /** "the Wall", also behind another capital: "the Great Wall". */
-export const hasDeterminer = (spot: Spot): boolean =>
-  follows(spot, 'determiners') ||
-  (spot.sentence[spot.at - 1]?.emphasis === 'capital' &&
-    spot.token.gapBefore === ' ' &&
-    !follows(spot, 'relations') &&
-    previousFollows(spot, 'determiners'));
+export const hasDeterminer = (token: Token): boolean =>
+  follows(token, 'determiners') ||
+  (token.previous?.emphasis === 'capital' &&
+    token.gapBefore === ' ' &&
+    !follows(token, 'relations') &&
+    follows(token.previous, 'determiners'));
 
 /** "Dr Stone", "my sister Joy", "mi hermana mayor Luz" */
-export const isIntroduced = (spot: Spot): boolean =>
-  follows(spot, 'relations') ||
-  follows(spot, 'titles') ||
-  follows(spot, 'naming') ||
-  (follows(spot, 'qualifiers') && previousFollows(spot, 'relations'));
+const followsRole = (token: Token) =>
+  follows(token, 'relations') ||
+  follows(token, 'titles') ||
+  follows(token, 'naming') ||
+  (follows(token, 'qualifiers') && follows(token.previous, 'relations'));
 
 /** "River (my son)", "Jesús, su marido", "my daughter, Summer," */
-export const isExplained = (spot: Spot): boolean => {
-  const { sentence, at, token } = spot;
-  const [previous, next, afterNext] = [sentence[at - 1], sentence[at + 1], sentence[at + 2]];
-  if (previous && isRole(previous) && ASIDE.test(token.gapBefore))
-    return /^[,)]/.test(textAfter(spot));
-  if (!next || !ASIDE.test(next.gapBefore)) return false;
-  return token.grammar.owners.has(next.folded)
-    ? sentence.slice(at + 2, at + 4).some(isRole)
-    : isRole(next) && token.grammar.qualifiers.has(afterNext?.folded ?? '');
+export const isExplained = (token: Token): boolean => {
+  const { previous, next, grammar } = token;
+  if (isRole(previous) && ASIDE.test(token.gapBefore)) return comesBefore(token, /^[,)]/);
+  if (!next?.next || !ASIDE.test(next.gapBefore)) return false;
+  return grammar.owners.has(next.folded)
+    ? isRole(next.next) || isRole(next.next.next)
+    : isRole(next) && grammar.qualifiers.has(next.next.folded);
 };
 
-/** "me and …", "I texted …", "… from work" */
-export const keepsCompany = (spot: Spot): boolean =>
-  spot.token.grammar.companyBefore.test(textBefore(spot)) ||
-  spot.token.grammar.companyAfter.test(textAfter(spot));
+export const isIntroduced = (token: Token): boolean => followsRole(token) || isExplained(token);
 
-export const comesAlong = (spot: Spot): boolean => AFTER_WITH.test(textBefore(spot));
+/** "me and …", "I texted …", "… from work" */
+export const keepsCompany = (token: Token): boolean =>
+  comesAfter(token, token.grammar.companyBefore) || comesBefore(token, token.grammar.companyAfter);
+
+export const comesAlong = (token: Token): boolean => comesAfter(token, AFTER_WITH);
 
 /** A capital alone in its sentence, unlike those of "the Grand Canyon". */
-export const standsAlone = ({ sentence, at }: Spot): boolean =>
-  sentence[at - 1]?.emphasis !== 'capital' && sentence[at + 1]?.emphasis !== 'capital';
+export const standsAlone = ({ previous, next }: Token): boolean =>
+  previous?.emphasis !== 'capital' && next?.emphasis !== 'capital';
+
+export const opensClause = (token: Token): boolean =>
+  !token.previous || token.gapBefore.includes(',') || follows(token, 'connectives');
+
+export const isOddWhenBare = ({ grammar, folded }: Token): boolean => grammar.isOddWhenBare(folded);

@@ -1,7 +1,7 @@
-import { hasDeterminer, isRole, type Spot } from './clues';
+import { hasDeterminer, isRole } from './clues';
 import { isVerb, readsAsVerb } from './deeds';
-import { isListedWithPerson } from './lists';
 import { RUSSIAN_SURNAME } from './russianStems';
+import { ONE_CAPITAL } from './sentences';
 import type { Token } from './tokens';
 
 const MOST_PARTICLES = 2;
@@ -11,12 +11,14 @@ const PATRONYMIC = /(?:вич|вн)[а-я]{0,2}$/;
 
 export const isParticle = ({ folded, grammar }: Token): boolean => grammar.particles.has(folded);
 
-const isInitial = (token: Token, text: string) =>
-  /^\p{Lu}$/u.test(token.typed) && (text[token.end] === '.' || !ONE_LETTER_WORD.test(token.folded));
+const isInitial = ({ typed, folded, text, end }: Token) =>
+  ONE_CAPITAL.test(typed) && (text[end] === '.' || !ONE_LETTER_WORD.test(folded));
 
 const couldBeName = ({ sense }: Token) => sense !== 'word' && sense !== 'figure';
 
-const continuesName = (token: Token, next: Token | undefined) => {
+const continuesName = (token: Token) => {
+  const { next } = token;
+  if (isInitial(token)) return true;
   if (isRole(token) || token.isInPhrase) return false;
   if (token.emphasis === 'capital' || token.sense === 'rareName') return true;
   if (token.sense === 'unknown')
@@ -26,47 +28,41 @@ const continuesName = (token: Token, next: Token | undefined) => {
   );
 };
 
-const beginsName = (spot: Spot, next: Token) => {
-  const { emphasis, sense, language } = spot.token;
-  if (isRole(spot.token)) return false;
+const continuesAfterParticle = (token: Token) => token.emphasis === 'capital' && couldBeName(token);
+
+const beginsName = (token: Token, next: Token) => {
+  const { emphasis, sense, language } = token;
+  if (isRole(token)) return false;
   if (emphasis === 'capital') return sense !== 'figure';
   if (sense !== 'wordOrName' && sense !== 'figureOrName') return false;
   if (language === 'ru') return RUSSIAN_SURNAME.test(next.folded) || PATRONYMIC.test(next.folded);
-  return emphasis === 'opening' || !(hasDeterminer(spot) || readsAsVerb(spot));
+  return emphasis === 'opening' || !(hasDeterminer(token) || readsAsVerb(token));
 };
 
 /** Spreads from the words known to be names to their surnames, initials and particles. */
-export const groupFullNames = (
-  text: string,
-  sentence: readonly Token[],
-  known: readonly boolean[],
-): Token[][] => {
-  const isNamed = sentence.map(
-    (token, at) => known[at] || isListedWithPerson({ text, sentence, at, token }, known),
-  );
-  for (let at = sentence.length - 2; at >= 0; at -= 1) {
-    const [token, next] = [sentence[at], sentence[at + 1]];
-    if (!token || !next || !isNamed[at + 1] || !JOINING_GAP.test(next.gapBefore)) continue;
-    isNamed[at] ||= isInitial(token, text) || beginsName({ text, sentence, at, token }, next);
+export const groupFullNames = (tokens: readonly Token[], known: Iterable<Token>): Token[][] => {
+  const named = new Set(known);
+  // A set's loop also visits what is added on the way.
+  for (const next of named) {
+    const token = next.previous;
+    if (token && JOINING_GAP.test(next.gapBefore) && (isInitial(token) || beginsName(token, next)))
+      named.add(token);
   }
 
   const names: Token[][] = [];
   let open: Token[] | undefined;
   let particles: Token[] = [];
-  sentence.forEach((token, at) => {
-    if (!JOINING_GAP.test(token.gapBefore)) open = undefined;
-    const carriesOn = () =>
-      particles.length > 0
-        ? token.emphasis === 'capital' && couldBeName(token) && !token.isPlace
-        : isInitial(token, text) || continuesName(token, sentence[at + 1]);
+  for (const token of tokens) {
+    if (open && !(token.previous && JOINING_GAP.test(token.gapBefore))) open = undefined;
+    const carriesOn = particles.length > 0 ? continuesAfterParticle : continuesName;
 
-    if (open && (isNamed[at] || carriesOn())) open.push(...particles, token);
-    else if (isNamed[at]) names.push((open = [token]));
+    if (open && (named.has(token) || carriesOn(token))) open.push(...particles, token);
+    else if (named.has(token)) names.push((open = [token]));
     else if (open && isParticle(token) && particles.length < MOST_PARTICLES) {
       particles.push(token);
-      return;
+      continue;
     } else open = undefined;
     particles = [];
-  });
+  }
   return names;
 };

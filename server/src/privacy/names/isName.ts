@@ -1,117 +1,138 @@
 import type { Sense } from '../lexicon/alphabetic';
-import { foldedSet } from '../text/fold';
 import {
+  comesAfter,
   comesAlong,
+  comesBefore,
   follows,
   hasDeterminer,
   isExplained,
   isIntroduced,
+  isOddWhenBare,
   isRole,
   keepsCompany,
-  type Spot,
+  opensClause,
   standsAlone,
-  textAfter,
-  textBefore,
 } from './clues';
-import { acts, deedOf, isVerb, readsAsVerb } from './deeds';
+import { acts, deedOf, isMetBare, isVerb, readsAsVerb } from './deeds';
+import {
+  AFTER_A_DATE,
+  AFTER_IN,
+  AND_I,
+  BEFORE_A_DATE,
+  MONTHS_AND_SIGNS,
+} from './grammar/anyLanguage';
 import { RUSSIAN_SURNAME } from './russianStems';
+import { ONE_CAPITAL } from './sentences';
+import type { Token } from './tokens';
 import { isLikelyTypo } from './typos';
 
-const MONTHS_AND_SIGNS = foldedSet('leo april may june august abril julio марта марте');
-const SHORTEST_UNLISTED_NAME = 4;
+/** Nearly every word this short is one slip away from a common one. */
+const SHORT_NAME = 4;
+const ACRONYM = /^\p{Lu}+$/u;
 
-const behavesAsPerson = (spot: Spot) =>
-  !hasDeterminer(spot) &&
-  (keepsCompany(spot) || (deedOf(spot) === 'personal' && !follows(spot, 'locatives')));
-
-const isPresented = (spot: Spot) =>
-  isIntroduced(spot) || isExplained(spot) || behavesAsPerson(spot);
+const isPresented = (token: Token) =>
+  isIntroduced(token) ||
+  (!hasDeterminer(token) &&
+    (keepsCompany(token) || (deedOf(token) === 'personal' && !follows(token, 'locatives'))));
 
 /** A first name is a place, month or sign only beyond doubt: "in Victoria", but not "to Victoria". */
-const isWhereOrWhen = (spot: Spot) =>
-  MONTHS_AND_SIGNS.has(spot.token.folded)
-    ? /(?:\b(?:in|en|last|next|early|late|it was|i'?m a|soy)|\d(?:th| de)?| в) $/.test(
-        textBefore(spot),
-      ) || /^ (?:\d|rising|moon|sun|season)/.test(textAfter(spot))
-    : spot.token.isPlace && /(?:^| )(?:in|en|em|во?) $/.test(textBefore(spot));
+const isWhereOrWhen = (token: Token) =>
+  MONTHS_AND_SIGNS.has(token.folded)
+    ? comesAfter(token, BEFORE_A_DATE) || comesBefore(token, AFTER_A_DATE)
+    : token.isPlace && comesAfter(token, AFTER_IN);
 
-const opensAsPerson = (spot: Spot) => {
-  const { folded, grammar } = spot.token;
-  if (acts(spot) || isPresented(spot) || /^ (?:and i|y yo|e eu|и я) /.test(textAfter(spot)))
-    return true;
-  return deedOf(spot) !== 'none' && (grammar.needsArticle?.(folded) ?? false);
-};
+/** "so bob threw it": the thing would have had an article. */
+const isBareSubject = (token: Token) =>
+  opensClause(token) &&
+  (acts(token) || (isOddWhenBare(token) && ['shared', 'being'].includes(deedOf(token))));
 
 /** "with Paris", and Пушкин, which is also a town. */
-const placeAsPerson = (spot: Spot) => {
-  const { emphasis, folded } = spot.token;
-  if (isPresented(spot)) return true;
-  if (emphasis === 'none' || follows(spot, 'locatives')) return false;
-  return comesAlong(spot) || RUSSIAN_SURNAME.test(folded);
+const placeAsPerson = (token: Token) => {
+  if (isPresented(token)) return true;
+  if (token.emphasis === 'none' || follows(token, 'locatives')) return false;
+  return comesAlong(token) || RUSSIAN_SURNAME.test(token.folded);
 };
 
-const unlistedWord = (spot: Spot) => {
-  const { token } = spot;
-  if (token.isPlace) return placeAsPerson(spot);
+const unlistedWord = (token: Token) => {
+  const {
+    sense,
+    folded: { length },
+  } = token;
+  if (token.isPlace) return placeAsPerson(token);
   if (token.emphasis !== 'none') return true;
-  if (token.sense === 'unknown' && (isVerb(token) || token.gapBefore === '-')) return false;
-  if (isPresented(spot)) return true;
-  if (token.isWord || token.folded.length < SHORTEST_UNLISTED_NAME || hasDeterminer(spot))
-    return false;
+  if (sense === 'unknown' && (isVerb(token) || token.gapBefore === '-')) return false;
+  if (isPresented(token)) return true;
+  const isNickname = sense === 'rareName' || (length <= SHORT_NAME && !ACRONYM.test(token.typed));
+  if (isNickname && isBareSubject(token)) return true;
+  if (token.isWord || length < SHORT_NAME || hasDeterminer(token)) return false;
   return (
-    (comesAlong(spot) || token.isPossessive || deedOf(spot) !== 'none') &&
-    !follows(spot, 'locatives') &&
+    (comesAlong(token) || token.isPossessive || deedOf(token) !== 'none') &&
+    !follows(token, 'locatives') &&
     !isLikelyTypo(token)
   );
 };
 
-const capitalisedWord = (spot: Spot) => {
-  const { emphasis, language, isEveryday, isPlace } = spot.token;
+const plainWord = (token: Token) => {
+  const { emphasis, language, isEveryday, isPlace } = token;
   // Only brackets count here, for "Suddenly, my sister" explains no one.
-  if (emphasis === 'opening') return /^ ?\(/.test(textAfter(spot)) && isExplained(spot);
-  if (emphasis !== 'capital') return false;
-  if (isIntroduced(spot) || isExplained(spot) || keepsCompany(spot)) return true;
-  if (!standsAlone(spot) || hasDeterminer(spot) || isPlace) return false;
+  if (emphasis === 'opening') return comesBefore(token, /^ ?\(/) && isExplained(token);
+  if (emphasis === 'none') return false;
+  if (isIntroduced(token) || keepsCompany(token)) return true;
+  if (!standsAlone(token) || hasDeterminer(token) || isPlace) return false;
   // Only English sets a name apart by its missing article: «Волк сказал» is as likely the wolf.
-  return !isEveryday || (language === 'en' && (deedOf(spot) === 'personal' || comesAlong(spot)));
+  return !isEveryday || (language === 'en' && (deedOf(token) === 'personal' || comesAlong(token)));
+};
+
+const wordOrName = (token: Token) => {
+  if (isWhereOrWhen(token) || hasDeterminer(token)) return false;
+  if (token.emphasis === 'capital') return true;
+  if (token.emphasis === 'opening')
+    return isPresented(token) || isBareSubject(token) || comesBefore(token, AND_I);
+  if (readsAsVerb(token)) return false;
+  if (isPresented(token) || isMetBare(token)) return true;
+  // Russian has no article to miss.
+  return isOddWhenBare(token)
+    ? token.isPossessive || isBareSubject(token)
+    : token.language !== 'ru' && isBareSubject(token);
+};
+
+/** "my friend river was …", "minha prima jaque", "then tiff ran" */
+const lowerCaseNickname = (token: Token) => {
+  if (isVerb(token)) return false;
+  if (!token.isEveryday) return isIntroduced(token) || (opensClause(token) && acts(token));
+  const isOwnRelation = follows(token, 'relations') && follows(token.previous, 'owners');
+  // Spanish and Portuguese put their adjectives here.
+  return isOwnRelation && token.language === 'en' && deedOf(token) !== 'none';
+};
+
+const mostlyWord = (token: Token) => {
+  const { emphasis, isFrequent, isPlace, folded, language } = token;
+  if (follows(token, 'titles') && (language === 'en' || !isFrequent)) return true;
+  if (emphasis === 'none')
+    return !isFrequent && (follows(token, 'naming') || lowerCaseNickname(token));
+  if (isFrequent && emphasis === 'opening') return plainWord(token) || keepsCompany(token);
+  if (isFrequent)
+    return plainWord(token) || (language === 'en' && acts(token) && !hasDeterminer(token));
+  if (emphasis === 'capital') return isPresented(token) || !(hasDeterminer(token) || isPlace);
+  return isPresented(token) || (/[ое]ва?$/.test(folded) && acts(token));
 };
 
 /** The less a word is a name in itself, the more its surroundings must say so. */
-const RULES: Record<Sense, (spot: Spot) => boolean> = {
-  name: (spot) => !isWhereOrWhen(spot),
+const RULES: Record<Sense, (token: Token) => boolean> = {
+  name: (token) => !isWhereOrWhen(token),
   rareName: unlistedWord,
   unknown: unlistedWord,
-
-  wordOrName: (spot) => {
-    if (isWhereOrWhen(spot)) return false;
-    if (spot.token.emphasis === 'capital') return !hasDeterminer(spot);
-    if (spot.token.emphasis === 'opening') return opensAsPerson(spot);
-    return !hasDeterminer(spot) && !readsAsVerb(spot) && isPresented(spot);
-  },
-
-  mostlyWord: (spot) => {
-    const { emphasis, isFrequent, isPlace, folded, language } = spot.token;
-    if (follows(spot, 'titles') && (language === 'en' || !isFrequent)) return true;
-    if (emphasis === 'none') return !isFrequent && follows(spot, 'naming');
-    if (isFrequent)
-      return (
-        capitalisedWord(spot) ||
-        (language === 'en' && emphasis === 'capital' && acts(spot) && !hasDeterminer(spot))
-      );
-    if (emphasis === 'capital') return isPresented(spot) || !(hasDeterminer(spot) || isPlace);
-    return isPresented(spot) || (/[ое]ва?$/.test(folded) && acts(spot));
-  },
-
-  figureOrName: (spot) => isIntroduced(spot) || isExplained(spot) || keepsCompany(spot),
-  word: capitalisedWord,
+  wordOrName,
+  mostlyWord,
+  figureOrName: (token) => isIntroduced(token) || keepsCompany(token),
+  word: plainWord,
   figure: () => false,
 };
 
-export const isName = (spot: Spot): boolean => {
-  const { token } = spot;
-  if (/^\p{Lu}$/u.test(token.typed)) return follows(spot, 'titles');
+export const isName = (token: Token): boolean => {
+  if (ONE_CAPITAL.test(token.typed)) return follows(token, 'titles');
   // «Жене» is "to Zhenya", «жене» "to my wife".
   if (isRole(token) && !(token.sense === 'wordOrName' && token.emphasis === 'capital'))
     return false;
-  return RULES[token.sense](spot);
+  return RULES[token.sense](token);
 };

@@ -1,3 +1,4 @@
+import { opensClause } from './clues';
 import type { Token } from './tokens';
 
 const CASE_ENDING = /(?<=..)(?:ого|ому|ая|ую|[оеы]й|[оеыи]м|ью|[аяыиеуюйь])$/;
@@ -13,8 +14,6 @@ const FLEETING_VOWELS = new Map([
 const SHARED_STEM = /^(?:александр|валентин|евген|валер|виктор|ян|влад|.+слав|.{3,}(?:[ое]в|ин))$/;
 const MASCULINE = /(?:[^аяыиеуюй]|ий)$/;
 const FEMININE = /(?:[ое]й|ы|^виктори.)$/;
-const BEFORE_A_SUBJECT = /(?:^|\n|[.!?] |(?:^| )(?:и|а|но|что|потом|тут) )$/;
-const PAIRED_FIRST_NAME = /^(?:александра|валентина|евгения|валерия|яна|влада|.+слава)$/;
 
 export const RUSSIAN_SURNAME =
   /(?:[ое]в|[иы]н)(?:а|у|ой|ым|е|ы|ых)?$|[сц]к(?:ий|ая|ого|ой|ую|им|ому)$/;
@@ -27,15 +26,10 @@ export const russianStem = (folded: string): string => {
 };
 
 /** Known only where the form settles it: «Александра» is also "of Alexander". */
-export const russianSex = (
-  { folded, start }: Token,
-  text: string,
-): 'male' | 'female' | undefined => {
+export const russianSex = (token: Token): 'male' | 'female' | undefined => {
+  const { folded } = token;
   if (!SHARED_STEM.test(russianStem(folded))) return undefined;
   if (FEMININE.test(folded)) return 'female';
   if (MASCULINE.test(folded)) return 'male';
-  const isSubject = BEFORE_A_SUBJECT.test(text.slice(Math.max(0, start - 8), start));
-  return isSubject && (PAIRED_FIRST_NAME.test(folded) || /[вн]а$/.test(folded))
-    ? 'female'
-    : undefined;
+  return opensClause(token) && /[ая]$/.test(folded) ? 'female' : undefined;
 };

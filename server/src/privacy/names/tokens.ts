@@ -7,8 +7,17 @@ import { splitSentences, type Word } from './sentences';
 /** `capital` was the writer's choice, `opening` comes with a new sentence, `none` says nothing. */
 type Emphasis = 'capital' | 'opening' | 'none';
 
+/** A word among its neighbours in one sentence. `text` is the whole folded text. */
 export type Token = Word &
-  Entry & { emphasis: Emphasis; language: Language; grammar: Grammar; isInPhrase: boolean };
+  Entry & {
+    text: string;
+    previous: Token | undefined;
+    next: Token | undefined;
+    emphasis: Emphasis;
+    language: Language;
+    grammar: Grammar;
+    isInPhrase: boolean;
+  };
 
 const CAPITALISED = /^\p{Lu}.*\p{Ll}/u;
 const CYRILLIC = /[а-я]/;
@@ -27,12 +36,20 @@ const emphasisOf = ({ typed, gapBefore }: Word, isFirst: boolean): Emphasis => {
   return isFirst && !/\p{Script=Han} ?$/u.test(gapBefore) ? 'opening' : 'capital';
 };
 
-const toToken = (word: Word, language: Language, isFirst: boolean): Token => {
+const toToken = (
+  text: string,
+  word: Word,
+  language: Language,
+  previous: Token | undefined,
+): Token => {
   const { start, end, typed, folded, gapBefore, isPossessive } = word;
   const { sense, isVerb, isPlace, isFrequent, isEveryday, isWord } = lookUp(folded, language);
   const isNoName = folded.length === 1 || (sense === 'unknown' && EXCLAMATION.test(folded));
   // Field by field, because spreading two objects for every word is slow.
   return {
+    text,
+    previous,
+    next: undefined,
     start,
     end,
     typed,
@@ -47,7 +64,7 @@ const toToken = (word: Word, language: Language, isFirst: boolean): Token => {
     sense: isNoName ? 'word' : sense,
     isEveryday: isNoName || isEveryday,
     isInPhrase: false,
-    emphasis: emphasisOf(word, isFirst),
+    emphasis: emphasisOf(word, !previous),
     grammar: GRAMMARS[language],
   };
 };
@@ -70,19 +87,24 @@ const markPhrases = (tokens: readonly Token[]) => {
   });
 };
 
-/** The Latin and Cyrillic words of a text, sentence by sentence. */
-export const readSentences = (text: string): Token[][] => {
-  const sentences = splitSentences(text);
+/** The Latin and Cyrillic words of a text. */
+export const readTokens = (text: string, typed: string): Token[] => {
+  const sentences = splitSentences(text, typed);
   const languages = guessLanguages(
     sentences.map((words) =>
       words.map(({ folded }) => folded).filter((word) => !CYRILLIC.test(word)),
     ),
   );
 
-  return sentences.map((sentence, number) => {
-    const tokens = sentence.map((word, at) =>
-      toToken(word, CYRILLIC.test(word.folded) ? 'ru' : (languages[number] ?? 'en'), at === 0),
-    );
+  return sentences.flatMap((sentence, number) => {
+    const tokens: Token[] = [];
+    for (const word of sentence) {
+      const previous = tokens.at(-1);
+      const language = CYRILLIC.test(word.folded) ? 'ru' : (languages[number] ?? 'en');
+      const token = toToken(text, word, language, previous);
+      if (previous) previous.next = token;
+      tokens.push(token);
+    }
     if (isTitleCase(tokens)) for (const token of tokens) token.emphasis = 'none';
     markPhrases(tokens);
     return tokens;

@@ -1,3 +1,4 @@
+import { allMatches } from './patterns';
 import type { Span } from './spans';
 
 /** One spelling of a text for the rules to read, and the way back to what was typed. */
@@ -5,7 +6,7 @@ type CleanText = { text: string; toOriginal: (span: Span) => Span };
 
 /** A stretch that is clean already, or else one character with its accents. */
 const PIECE =
-  /([!-~а-яА-Я一-龥](?: ?[!-~а-яА-Я一-龥]){0,200})(?!\p{M})|\r\n|\P{M}\p{M}{0,4}|\p{M}/gu;
+  /([!-~À-ÿа-яА-Я、。一-龥](?: ?[!-~À-ÿа-яА-Я、。一-龥]){0,200})(?!\p{M})|\r\n|\P{M}\p{M}{0,4}|\p{M}/gu;
 const UNSEEN = /[\p{Default_Ignorable_Code_Point}\p{M}]/gu;
 
 const LOOKALIKES: [RegExp, string][] = [
@@ -15,6 +16,12 @@ const LOOKALIKES: [RegExp, string][] = [
   [/[“”„«»「」『』]/, '"'],
   [/[‐‑‒–−]/, '-'],
 ];
+
+const FULL_WIDTH_OFFSET = 0xfee0;
+
+// In one pass and ahead of the rest, since every Chinese comma is such a character.
+const narrow = (text: string) =>
+  text.replace(/[！-～]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET));
 
 const cleanCharacter = (typed: string): string => {
   const lookalike = LOOKALIKES.find(([pattern]) => pattern.test(typed));
@@ -32,7 +39,7 @@ export const cleanText = (original: string): CleanText => {
   const starts: number[] = [];
   const ends: number[] = [];
 
-  for (const { 0: typed, 1: alreadyClean, index } of original.matchAll(PIECE)) {
+  for (const { 0: typed, 1: alreadyClean, index } of allMatches(narrow(original), PIECE)) {
     const clean = alreadyClean ?? cleanCharacter(typed);
     if (clean === '' || isExtraSpace(clean, pieces.at(-1))) continue;
     pieces.push(clean);

@@ -19,3 +19,10 @@ export const anyOf = (list: string): string => anyLiteral(splitList(fold(list)))
 export const endingIn = (words: string): RegExp => new RegExp(`${WORD_START}${words} $`);
 
 export const startingWith = (words: string): RegExp => new RegExp(`^,? (?:${words})${WORD_END}`);
+
+/** Unlike `matchAll`, this makes no copy of the global pattern, which may have to be compiled anew. */
+export const allMatches = (text: string, pattern: RegExp): RegExpExecArray[] => {
+  const matches = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+};

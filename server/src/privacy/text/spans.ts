@@ -19,6 +19,7 @@ export const mergeSpans = <T extends Span>(spans: readonly T[]): T[] => {
   return merged;
 };
 
+/** The spans must be in order and apart. */
 export const replaceSpans = <T extends Span>(
   text: string,
   spans: readonly T[],
@@ -26,7 +27,7 @@ export const replaceSpans = <T extends Span>(
 ): string => {
   let result = '';
   let position = 0;
-  for (const span of mergeSpans(spans)) {
+  for (const span of spans) {
     result += text.slice(position, span.start) + replacement(span);
     position = span.end;
   }
@@ -34,4 +35,12 @@ export const replaceSpans = <T extends Span>(
 };
 
 export const blankOut = (text: string, spans: readonly Span[]): string =>
-  replaceSpans(text, spans, ({ start, end }) => BLANK.repeat(end - start));
+  replaceSpans(text, mergeSpans(spans), ({ start, end }) => BLANK.repeat(end - start));
+
+const NEARBY_CHARACTERS = 30;
+
+export const textBefore = (text: string, { start }: Span): string =>
+  text.slice(Math.max(0, start - NEARBY_CHARACTERS), start);
+
+export const textAfter = (text: string, { end }: Span): string =>
+  text.slice(end, end + NEARBY_CHARACTERS);

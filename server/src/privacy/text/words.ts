@@ -1,4 +1,6 @@
-import { createSegmenter, simplify } from '../chinese/segment';
+import { createLattice, segment } from '../chinese/segment';
+import { simplify } from '../lexicon/chinese';
+import { allMatches } from './patterns';
 import { type Span, spanOf } from './spans';
 
 /** A letter or digit of a script that puts spaces between its words. */
@@ -11,8 +13,8 @@ const RUN = new RegExp(
 
 export const splitWords = (clean: string): Span[] => {
   const text = simplify(clean);
-  const segment = createSegmenter(text);
-  return [...text.matchAll(RUN)].flatMap((run) =>
-    run.groups?.chinese ? segment(spanOf(run)) : spanOf(run),
+  const lattice = createLattice(text);
+  return allMatches(text, RUN).flatMap((run) =>
+    run.groups?.chinese ? segment(lattice, spanOf(run)) : spanOf(run),
   );
 };

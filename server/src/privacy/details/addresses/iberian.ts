@@ -21,7 +21,7 @@ const NUMBER = houseNumber('veces vezes años horas minutos metros km personas p
 const UNIT_WORD = anyOf(
   'piso depto dpto departamento int interior apto apt ap apartamento bloco bl casa puerta portal torre lote',
 );
-const UNIT = `(?:${UNIT_WORD}\\.? ?(?:\\d{1,4}[a-z]?|[a-d])|\\d{1,2}\\.?[oa°](?: ?[b-d]| andar| piso)?|${anyOf('izq izquierda dcha derecha fundos')})${WORD_END}`;
+const UNIT = `(?:${UNIT_WORD}\\.? ?(?:\\d{1,4}[a-z]?|[a-d])|\\d{1,2}\\.?[oa°](?: ?[b-d]| andar| piso)?|${anyOf('izq izquierda dcha derecha ático entresuelo fundos térreo')}|bajo(?! (?:el|l[ao]s?|una?|mi|tierra|agua)\\b))${WORD_END}`;
 const DISTRICT = `${anyOf('colonia col. barrio bairro')} ${NAME_PART}`;
 const POSTCODE = `${anyOf('cep cp c.p. código_postal')}:? ?\\d{5}(?:-?\\d{3})?`;
 const HOUSE = `,? ${NUMBER_SIGN}?${NUMBER}(?:(?:,| -)? (?:${UNIT}|${DISTRICT}|${POSTCODE})){0,5}`;

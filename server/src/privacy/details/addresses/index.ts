@@ -1,5 +1,5 @@
-import { simplify } from '../../chinese/segment';
 import { type Finding, findingAt } from '../../finding';
+import { allMatches } from '../../text/patterns';
 import { spanOf } from '../../text/spans';
 import { isOrdinaryWord } from '../ordinaryWords';
 import { CHINESE_ADDRESSES } from './chinese';
@@ -17,9 +17,8 @@ const PATTERNS = [
 const CAPITALISED = /^\p{Lu}\p{Ll}/u;
 const MORE_CAPITALS = /(?:(?: d[aeo]s?| del)? \p{Lu}\p{Ll}+){0,3}/uy;
 
-export const findAddresses = (text: string, typed: string): Finding[] => {
-  const simplified = simplify(text);
-  return PATTERNS.flatMap((pattern) => [...simplified.matchAll(pattern)]).flatMap((match) => {
+export const findAddresses = (text: string, typed: string): Finding[] =>
+  PATTERNS.flatMap((pattern) => allMatches(text, pattern)).flatMap((match) => {
     const span = spanOf(match);
     const { lead, proper } = match.indices?.groups ?? {};
     if (lead) span.start = lead[0];
@@ -31,4 +30,3 @@ export const findAddresses = (text: string, typed: string): Finding[] => {
     }
     return findingAt(text, span, 'address');
   });
-};

@@ -4,7 +4,8 @@ import type { Grammar } from './types';
 
 const MASS_NOUNS = foldedSet(`
   amber april ash august autumn basil cash chance charity clay coral crystal dawn destiny faith grace
-  harmony hope ivy jasmine joy june may mercy miles patience serenity summer
+  harmony hope ivy jasmine joy june may mercy miles patience serenity summer brandy ebony ginger heather holly
+  jade juniper rosemary sage scarlet sherry dusty misty rocky rusty
 `);
 
 const IRREGULAR_VERBS = anyOf(`
@@ -14,6 +15,10 @@ const IRREGULAR_VERBS = anyOf(`
   felt grew hit let lit met rode sang sent shook slept spoke stole taught told woke wrote built sank
   comes goes gets takes gives keeps holds stands sits runs walks turns looks shows starts wants
 `);
+
+const NOUNS_IN_ING = anyOf(
+  'something nothing anything everything morning evening ceiling spring string earring',
+);
 
 const ADDRESSING = anyOf(`
   called_me calling_me calls_me me_and me_n me_& name_is name_was talk_to talked_to talking_to said_to married_to marrying dating call calling
@@ -48,6 +53,10 @@ export const english: Grammar = {
     'in to from at near over through around across of into last next early late',
   ),
   particles: foldedSet('de del la le van von der den di da al el bin ibn'),
+  connectives: foldedSet(
+    'and n but so then when while because cuz bc until if where why think dreamt dreamed suddenly',
+  ),
+  encounters: foldedSet('with w saw see found'),
   fillers: foldedSet(`
     just then also still suddenly finally slowly quietly always never even already really only
     literally somehow actually both not
@@ -63,10 +72,10 @@ export const english: Grammar = {
   thingVerbs: foldedSet(`
     felt seemed fell falling filled filling faded fading grew growing bloomed broke breaking came
     coming covered covering spread shone glowed glowing flooded washed returned ended ending passed
-    crept climbed smelled melted became turned stretched rained gone
+    crept climbed smelled melted became turned stretched rained gone died
   `),
-  verbShape: new RegExp(`(?:..ed|...ing|^${IRREGULAR_VERBS})$`),
-  needsArticle: (word) => !MASS_NOUNS.has(word),
+  verbShape: new RegExp(`(?:..ed|...ing(?<!${NOUNS_IN_ING})|^${IRREGULAR_VERBS})$`),
+  isOddWhenBare: (word) => !MASS_NOUNS.has(word),
   companyBefore: endingIn(ADDRESSING),
   companyAfter: startingWith(
     `(?:and|n|&) (?:i (?:were|are|both)|me)|who|from (?:the |my )?(?:old )?${CIRCLES}`,

@@ -4,9 +4,9 @@ import type { Grammar } from './types';
 
 const IRREGULAR_VERBS = anyOf('foi ia vai disse diz veio vinha fez teve tinha pôs quis trouxe deu');
 
-const MASS_NOUNS = foldedSet('cristal esperança glória graça luz mel sol');
+const MASS_NOUNS = foldedSet('cristal esperança glória graça jade jasmim luz mel sol');
 
-const ADDRESSING = `(?:${anyOf('eu_e chamando_de chamava_de chamou_de  se_chamava se_chama me_chamo nome_é nome_era tal_de')}|${anyOf(`
+const ADDRESSING = `(?:${anyOf('eu_e chamando_de chamava_de chamou_de se_chamava se_chama me_chamo nome_é nome_era tal_de')}|${anyOf(`
   lig diss diz fal pergunt cont escrev
 `)}[a-z]{1,5} (?:pra|pro|para|com)|(?:abrac|beij)[a-z]{1,5})(?: [oa])?`;
 
@@ -27,7 +27,7 @@ export const portuguese: Grammar = {
   `),
   qualifiers: foldedSet('dele dela caçula'),
   owners: foldedSet('meu minha nosso nossa'),
-  needsArticle: (word) => !MASS_NOUNS.has(word),
+  isOddWhenBare: (word) => !MASS_NOUNS.has(word),
   naming: foldedSet('apelidado apelidada'),
   // Names take the definite article too ("a Flor"), so it is no sign of a thing.
   determiners: foldedSet(`
@@ -35,6 +35,8 @@ export const portuguese: Grammar = {
   `),
   locatives: foldedSet('em no na pra pro para até de pelo sobre'),
   particles: foldedSet('de da do das dos van von'),
+  connectives: foldedSet('e mas que q quando enquanto porque pq aí daí então depois dps onde'),
+  encounters: foldedSet('com chegou veio apareceu entrou'),
   fillers: foldedSet('me te se lhe nos não já só também tb tbm sempre nunca ainda nem'),
   copulas: foldedSet('era estava está tava tá estavam ficava ficou continuava'),
   personVerbs: foldedSet(`

@@ -5,10 +5,10 @@ import type { Grammar } from './types';
 const IRREGULAR_VERBS = anyOf('fue iba va dijo vino hizo tuvo puso quiso trajo dio vio ha había');
 
 const MASS_NOUNS = foldedSet(
-  'abril alba amparo caridad consuelo domingo esperanza gloria julio luna luz mar paz rocío sol soledad',
+  'abril alba amparo caridad consuelo domingo dulce esperanza gloria jazmín julio luna luz mar paz rocío sol soledad',
 );
 
-const ADDRESSING = `(?:${anyOf('yo_y me_llamaba me_llamaban se_llamaba se_llama me_llamo de_nombre un_tal una_tal')}|${anyOf(`
+const ADDRESSING = `(?:${anyOf('yo_y vi_a veo_a veía_a me_llamaba me_llamaban se_llamaba se_llama me_llamo de_nombre un_tal una_tal')}|${anyOf(`
   llam abraz bes escrib dij dec pregunt salud visit cont
 `)}[a-z]{1,5} a|habl[a-z]{1,6} con)`;
 
@@ -29,7 +29,7 @@ export const spanish: Grammar = {
   `),
   qualifiers: foldedSet('mayor menor pequeño pequeña chico chica'),
   owners: foldedSet('mi su nuestro nuestra'),
-  needsArticle: (word) => !MASS_NOUNS.has(word),
+  isOddWhenBare: (word) => !MASS_NOUNS.has(word),
   naming: foldedSet('apodado apodada'),
   determiners: foldedSet(`
     el la los las un una unos unas del al mi mis tu su sus ese esa este esta aquel aquella otro otra
@@ -37,6 +37,8 @@ export const spanish: Grammar = {
   `),
   locatives: foldedSet('en a de por hacia hasta desde sobre'),
   particles: foldedSet('de del la las los el van von'),
+  connectives: foldedSet('y e pero que q cuando mientras porque pq luego entonces después donde'),
+  encounters: foldedSet('con llegó llegaba llega vino venía apareció aparecía aparece entró'),
   fillers: foldedSet('me te se le les lo la nos no ya solo también siempre nunca todavía aún'),
   copulas: foldedSet('era es estaba está estaban seguía andaba'),
   personVerbs: foldedSet(`

@@ -18,6 +18,10 @@ export type Grammar = {
   locatives: Words;
   /** Links the parts of one name: "María del Carmen". */
   particles: Words;
+  /** Opens a clause: "and", "cuando". */
+  connectives: Words;
+  /** Whoever is met comes next: "with", "llegó". */
+  encounters: Words;
   /** Skipped on the way from a subject to its verb. */
   fillers: Words;
   /** Forms of "to be", after which the next word tells more. */
@@ -30,8 +34,8 @@ export type Grammar = {
   verbShape: RegExp;
   /** «Поля горели»: one person takes no plural or neuter verb. */
   impersonalVerb?: RegExp;
-  /** Whether the word would take an article if it meant the thing: "A rose was …". */
-  needsArticle?: (word: string) => boolean;
+  /** Whether the thing would need an article ("a rose was …"), or in Russian another case. */
+  isOddWhenBare: (word: string) => boolean;
   /** "me and …", "I texted …" */
   companyBefore: RegExp;
   /** "… and I", "… from work" */
