@@ -19,7 +19,7 @@ export const shown = (page: Page, text: string | RegExp) =>
 export const swipe = async (target: Locator, direction: -1 | 1) => {
   const { mouse } = target.page();
   await target.hover();
-  const { x, y, width, height } = await target.boundingBox();
+  const { x, y, width, height } = (await target.boundingBox())!;
   const start = x + width / 2 - (direction * width) / 3;
   await mouse.move(start, y + height / 2);
   await mouse.down();

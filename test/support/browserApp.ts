@@ -30,9 +30,11 @@ const serveInstalledFiles = async (route: Route) =>
     ? route.abort('internetdisconnected')
     : route.fulfill({ response: await route.fetch() });
 
+declare const localStorage: { setItem: (key: string, value: string) => void };
+
 // Runs in the page. Playwright's `storageState` can cut a large seed short.
 const fillStorage = (items: Record<string, string>) => {
-  for (const [key, value] of Object.entries(items)) window.localStorage.setItem(key, value);
+  for (const [key, value] of Object.entries(items)) localStorage.setItem(key, value);
 };
 
 /** The app on a phone of its own: 390×844, light, English and in London unless told otherwise. */
