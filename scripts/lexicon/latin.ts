@@ -2,6 +2,7 @@ import { LATIN_LANGUAGES, type LatinLanguage } from '../../server/src/privacy/le
 import {
   anyFirstName,
   anySurname,
+  clippedForms,
   commonSurnames,
   familiarForms,
   popularFirstNames,
@@ -33,8 +34,10 @@ export const buildLatinLexicon = async (language: LatinLanguage): Promise<Map<st
   const ownNames = ownList('given-names.latin');
   const plainWords = ownList(`plain-words.${language}`);
   const wordNames = ownList(`word-names.${language}`);
+  const figures = ownList('figures.latin');
   const doubtful = new Set([...wordNames, ...plainWords, ...frequent]);
   const sureNames = [...popular, ...ownNames].filter((name) => !doubtful.has(name));
+  const clipped = popular.flatMap((name) => clippedForms(name, language));
 
   const { mark, senseOf, pack } = createSenses();
   const isName = (word: string) => senseOf(word) === 'name';
@@ -61,6 +64,12 @@ export const buildLatinLexicon = async (language: LatinLanguage): Promise<Map<st
   }
   mark(familiar(popular), 'rareName', isUnmistakable);
   mark(familiar(sureNames), 'name', isUnmistakable);
+  mark(
+    clipped,
+    'mostlyWord',
+    (word) => senseOf(word) === 'word' && isWord(word) && isUncommon(word),
+  );
+  mark(clipped, 'rareName', (word) => senseOf(word) === undefined);
   mark(places, 'rareName', isName);
   mark(ownNames, 'wordOrName', (word) => !frequent.has(word));
   mark(ownNames, 'name', language === 'pt' ? isUncommon : isNoWord);
@@ -69,7 +78,8 @@ export const buildLatinLexicon = async (language: LatinLanguage): Promise<Map<st
   mark(famous, 'rareName', (word) => isName(word) && !ownNames.includes(word));
   mark(plainWords, 'mostlyWord', isName);
   mark(plainWords, 'word', (word) => senseOf(word) !== 'mostlyWord');
-  mark(ownList('figures.latin'), 'figure');
+  mark(figures, 'figure');
+  if (language === 'en') mark(familiar(figures), 'figure', (word) => senseOf(word) === undefined);
   mark(ownList('namesakes.latin'), 'figureOrName');
   mark(wordNames, 'wordOrName');
 

@@ -52,3 +52,13 @@ export const familiarForms = (word: string, language: LatinLanguage): string[] =
     language === 'es' ? [`${stem}it`, `${root}${vowel}cit`] : [`${stem}inh`, `${word}zinh`];
   return bases.flatMap((base) => genders.map((gender) => base + gender + plural));
 };
+
+const CLIPPED_LENGTHS = [3, 4, 5, 6];
+
+/** What friends cut a name down to: Tiff, Jaque, and in English also Becks for Becky. */
+export const clippedForms = (name: string, language: LatinLanguage): string[] => [
+  ...CLIPPED_LENGTHS.filter((length) => length < name.length - 1).map((length) =>
+    name.slice(0, length),
+  ),
+  ...(language === 'en' ? [name.replace(/(.)\1?(?:y|ie)$/, '$1s')] : []),
+];

@@ -3,14 +3,15 @@ import { DEFAULT_LOCALE, DREAM_MAX_CHARACTERS } from '@sonaluna/domain';
 import { filterDream } from './filterDream';
 import { visibleWords } from './visibleWords';
 
-const LATIN = `Rose and my friend anna's Dr. Berg met at 12 Oak Street, then zorbek ran: a@example.com, a at b dot org,
-https://example.com/a, example.com, @anna, 555 0199. Soñé que Luz vivía en la calle Mayor 4. O João não veio. `;
+const PLAIN = `Rose and my friend anna's Dr. Berg met at 5, then zorbek ran. Soñé que Luz se iba. O João não veio. `;
+const DETAILS =
+  'At 12 Oak Street or calle Mayor 4: a@example.com, a at b dot org, https://example.com/a, example.com, @anna, 555 0199. ';
 const RUSSIAN = 'Катя Иванова и брат дима шли по улице Мира 5, а Вера звонила Олегу. ';
 const CHINESE = '王小明和同事婷婷在中山路5号等陈医生，小周、迈克尔和欧阳娜说小明骑着一匹白马。';
 
 // The engine compiles each pattern twice: for Latin-1 text, and for any other.
-const SAMPLES = [LATIN, LATIN + RUSSIAN + CHINESE, CHINESE];
-const ROUNDS = 4;
+const SAMPLES = [PLAIN, DETAILS, PLAIN + DETAILS + RUSSIAN + CHINESE, CHINESE];
+const ROUNDS = 3;
 
 /** Reads the lexicon and runs every rule until it is compiled, so that the first dream does not wait. */
 export const loadFilter = (): void => {

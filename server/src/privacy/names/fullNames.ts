@@ -19,7 +19,9 @@ const couldBeName = ({ sense }: Token) => sense !== 'word' && sense !== 'figure'
 const continuesName = (token: Token) => {
   const { next } = token;
   if (isInitial(token)) return true;
-  if (isRole(token) || token.isInPhrase) return false;
+  // "Larry R. We ran": the dot of an initial may also end the sentence.
+  const opensSentence = token.gapBefore.includes('.') && token.isFrequent;
+  if (isRole(token) || token.isInPhrase || opensSentence) return false;
   if (token.emphasis === 'capital' || token.sense === 'rareName') return true;
   if (token.sense === 'unknown')
     return token.gapBefore === '-' || (token.folded.length > 3 && !isVerb(token));

@@ -59,7 +59,8 @@ const unlistedWord = (token: Token) => {
     folded: { length },
   } = token;
   if (token.isPlace) return placeAsPerson(token);
-  if (token.emphasis !== 'none') return true;
+  // "a Buick", "an Etruscan vase"
+  if (token.emphasis !== 'none') return token.language !== 'en' || !comesAfter(token, /\ban? $/);
   if (sense === 'unknown' && (isVerb(token) || token.gapBefore === '-')) return false;
   if (isPresented(token)) return true;
   const isNickname = sense === 'rareName' || (length <= SHORT_NAME && !ACRONYM.test(token.typed));
@@ -90,10 +91,9 @@ const wordOrName = (token: Token) => {
     return isPresented(token) || isBareSubject(token) || comesBefore(token, AND_I);
   if (readsAsVerb(token)) return false;
   if (isPresented(token) || isMetBare(token)) return true;
+  if (isOddWhenBare(token)) return token.isPossessive || isBareSubject(token);
   // Russian has no article to miss.
-  return isOddWhenBare(token)
-    ? token.isPossessive || isBareSubject(token)
-    : token.language !== 'ru' && isBareSubject(token);
+  return token.language !== 'ru' && isBareSubject(token);
 };
 
 /** "my friend river was …", "minha prima jaque", "then tiff ran" */
@@ -106,15 +106,11 @@ const lowerCaseNickname = (token: Token) => {
 };
 
 const mostlyWord = (token: Token) => {
-  const { emphasis, isFrequent, isPlace, folded, language } = token;
+  const { emphasis, isFrequent, isPlace, language } = token;
   if (follows(token, 'titles') && (language === 'en' || !isFrequent)) return true;
-  if (emphasis === 'none')
-    return !isFrequent && (follows(token, 'naming') || lowerCaseNickname(token));
-  if (isFrequent && emphasis === 'opening') return plainWord(token) || keepsCompany(token);
-  if (isFrequent)
-    return plainWord(token) || (language === 'en' && acts(token) && !hasDeterminer(token));
-  if (emphasis === 'capital') return isPresented(token) || !(hasDeterminer(token) || isPlace);
-  return isPresented(token) || (/[ое]ва?$/.test(folded) && acts(token));
+  if (isFrequent) return plainWord(token) || (emphasis === 'opening' && keepsCompany(token));
+  if (emphasis === 'none') return lowerCaseNickname(token);
+  return isPresented(token) || (emphasis === 'capital' && !hasDeterminer(token) && !isPlace);
 };
 
 /** The less a word is a name in itself, the more its surroundings must say so. */

@@ -5,11 +5,12 @@ const LONGEST_CHECKED = 14;
 const VOWELS = { latin: [...'aeiou'], ru: [...'аеиоья'] };
 
 /** One slip away from a common word: "somone", "thier", "wolff", «сабака». */
-export const isLikelyTypo = ({ folded, language }: Token): boolean => {
+export const isLikelyTypo = ({ folded, language, sense }: Token): boolean => {
+  if (sense !== 'unknown') return false;
   if (folded.length > LONGEST_CHECKED) return true;
   const isCommon = (word: string) => {
-    const { isFrequent, isEveryday, sense } = lookUp(word, language);
-    return sense === 'word' && (isFrequent || (isEveryday && word.length > 5));
+    const entry = lookUp(word, language);
+    return entry.sense === 'word' && (entry.isFrequent || (entry.isEveryday && word.length > 5));
   };
   return [...folded].some((letter, at) => {
     const [head, tail] = [folded.slice(0, at), folded.slice(at + 1)];

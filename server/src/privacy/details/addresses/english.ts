@@ -12,7 +12,7 @@ const LOOSE_STREET = anyOf(
 const NAME_WORD = `(?:\\d{1,3}(?:st|nd|rd|th)|[nsew]\\.|st\\.|${wordOtherThan(`
   the a an my our his her their your this that some every and or but of in on at to from by with for into onto
   down up across along over through near off was were is i we it am pm same empty dark long narrow dirt busy
-  different wet endless more other
+  different wet endless more other another one no not like
 `)})`;
 const NAME = `${NAME_WORD}(?: ${NAME_WORD}){0,2}`;
 const NUMBER = houseNumber(

@@ -34,8 +34,8 @@ export const IBERIAN_ADDRESSES = [
   `${STREET}\\d{1,3}[a-z]?(?: sur| norte| bis)?,? ?${NUMBER_SIGN}\\d{1,4}[a-z]?(?: ?- ?\\d{1,3})?`,
   // plaza del Sol 4
   `${LOOSE_STREET}(?:${PARTICLE}){0,2}(?<proper>${NAME})${HOUSE}`,
-  // calle Mayor
-  `${STREET}(?:${PARTICLE}){0,2}(?<proper>${NAME_WORD})`,
+  // calle Mayor, but not John R. Smith
+  `(?!j?r[. ])${STREET}(?:${PARTICLE}){0,2}(?<proper>${NAME_WORD})`,
   // vivía en olmos 240
   `(?<=(?:(?:viv|mor)[a-z]{1,6} (?:en|na)|mud[a-z]{1,6} (?:a|pra)|(?:direccion|endereco)(?: era)?:?) )${NAME}${HOUSE}`,
   POSTCODE,

@@ -15,6 +15,7 @@ const PATTERNS = [
 ];
 
 const CAPITALISED = /^\p{Lu}\p{Ll}/u;
+const CONTRACTION = /n't|'s/g;
 const MORE_CAPITALS = /(?:(?: d[aeo]s?| del)? \p{Lu}\p{Ll}+){0,3}/uy;
 
 export const findAddresses = (text: string, typed: string): Finding[] =>
@@ -23,7 +24,10 @@ export const findAddresses = (text: string, typed: string): Finding[] =>
     const { lead, proper } = match.indices?.groups ?? {};
     if (lead) span.start = lead[0];
     if (proper) {
-      const words = text.slice(...proper).split(/[ -]/);
+      const words = text
+        .slice(...proper)
+        .replace(CONTRACTION, '')
+        .split(/[ -]/);
       if (!CAPITALISED.test(typed.slice(...proper)) && words.every(isOrdinaryWord)) return [];
       MORE_CAPITALS.lastIndex = span.end;
       if (proper[1] === span.end) span.end += MORE_CAPITALS.exec(typed)?.[0].length ?? 0;

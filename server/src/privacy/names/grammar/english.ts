@@ -39,14 +39,15 @@ export const english: Grammar = {
     granddaughter mother father mom mum dad stepdad stepmom stepsister stepbrother godmother law baby
     kid kids boss manager supervisor coworker worker colleague classmate roommate flatmate housemate
     teammate neighbor neighbour landlord landlady teacher professor coach therapist doctor nurse
-    dentist pastor officer miss sir student client stepmother stepfather stepson stepdaughter godfather goddaughter godson girl boy roommates coworkers neighbors
+    dentist pastor officer miss sir student client stepmother stepfather stepson stepdaughter godfather goddaughter godson
+    girl boy guy roommates coworkers neighbors
     principal tutor mentor babysitter barber captain detective rabbi judge sergeant agent reverend chef
   `),
   qualifiers: foldedSet('called'),
   owners: foldedSet('my our his her their'),
   naming: foldedSet('named nicknamed'),
   determiners: foldedSet(`
-    a an the my your his its our their one some any no every each another of single
+    a an the my your his its our their one some any no every each another other this these those of single
     red white black pink yellow blue
   `),
   locatives: foldedSet(
