@@ -63,6 +63,10 @@ describe('birth details', () => {
     tz: 'Europe/London',
   };
 
+  it.each(['9:30', ' 09:30:00', '０９：３０'])('read the time %j as 09:30', (birthTime) => {
+    expect(birthDetailsSchema.validateSync({ ...birth, birthTime }).birthTime).toBe('09:30');
+  });
+
   it('drop the time once it is marked unknown', () => {
     expect(
       birthDetailsSchema.validateSync({ ...birth, timeUnknown: true }).birthTime,

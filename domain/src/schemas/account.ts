@@ -15,7 +15,7 @@ export const emailField = () =>
     .email('emailInvalid')
     .matches(/@[^@.]+\./, 'emailInvalid');
 
-export const codeField = () =>
+const codeField = () =>
   typedField((text) => withoutFormatting(text).replace(/[\s\p{Pd}]/gu, ''))
     .required('codeIncomplete')
     .matches(new RegExp(`^\\d{${CODE_DIGITS}}$`), 'codeIncomplete');

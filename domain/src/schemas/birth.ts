@@ -16,6 +16,14 @@ const PLACE_NAME_MAX_CHARACTERS = 300;
 const ZONE_NAME_MAX_CHARACTERS = 64;
 export const UTC_OFFSET_MINUTES = { min: -13 * 60, max: 14 * 60 };
 
+// `9:30` and `09:30:00` are 09:30.
+const toClockTime = (typed: string) =>
+  typed
+    .normalize('NFKC')
+    .trim()
+    .replace(/^\d:/, '0$&')
+    .replace(/^(\d\d:\d\d):00$/, '$1');
+
 /** Validate with `context: { today }`, the latest date that counts as past. */
 export const birthMomentSchema = object({
   birthDate: dateField()
@@ -25,7 +33,7 @@ export const birthMomentSchema = object({
       return !date || !today || date <= today;
     }),
   timeUnknown: flagField().default(false),
-  birthTime: textField().when('timeUnknown', ([timeUnknown], time) =>
+  birthTime: typedField(toClockTime).when('timeUnknown', ([timeUnknown], time) =>
     timeUnknown
       ? time.transform(() => undefined)
       : time.required('timeRequired').matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'timeRequired'),

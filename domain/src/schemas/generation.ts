@@ -7,7 +7,7 @@ import { countCharacters } from '../text';
 import { localeField, numberField, textField, typedField, uuidField } from './fields';
 
 // Left as it was sent, because the preview's spans index it.
-export const dreamTextField = () =>
+const dreamTextField = () =>
   typedField()
     .required('dreamTooShort')
     .test('min', 'dreamTooShort', (text = '') => countCharacters(text) >= DREAM_MIN_CHARACTERS)
