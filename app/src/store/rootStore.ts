@@ -89,6 +89,7 @@ export class RootStore {
       accounts: new AccountService(api),
       cooldown,
       settings,
+      onSignedIn: () => void this.reading.resume(),
       onSignedOut: () => request.set(null),
     });
 
@@ -107,7 +108,6 @@ export class RootStore {
       account,
       cooldown,
       profile,
-      settings,
       secureId,
     });
     this.book = new BookStore(this.keep(storage.bookDraft), {
@@ -162,6 +162,7 @@ export class RootStore {
 
   private discardUnsaved(): void {
     this.book.stop();
+    this.reading.withdraw();
     this.keptValues.forEach((kept) => kept.discardUnsaved());
   }
 

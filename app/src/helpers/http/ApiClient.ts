@@ -8,7 +8,7 @@ const TRAVEL_MS = 15 * SECOND_MS;
 /** Outlasts the server's own limit, so that its verdict arrives first. */
 export const GENERATION_TIMEOUT_MS = AI_TIMEOUT_MS + TRAVEL_MS;
 
-export type Identity = {
+type Identity = {
   current: () => { deviceId: string; token: string | null; profileId: string | undefined };
   onTokenRejected: () => Promise<void>;
   /** The server knows something of the account that the phone may not. */
@@ -21,6 +21,8 @@ type ApiRequest = Pick<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data' 
   isForGuests?: boolean;
 };
 
+type Call = ApiRequest & { profileId: string | undefined };
+
 export class ApiClient {
   constructor(
     private readonly http: AxiosInstance,
@@ -29,32 +31,35 @@ export class ApiClient {
 
   /** Rejects with a `RequestFailure`. */
   async request<Reply>(request: ApiRequest): Promise<Reply> {
+    // A repeat keeps this id, so that a reply is never for other birth details than were asked for.
+    const call = { ...request, profileId: this.identity.current().profileId };
     try {
-      return await this.sendInSession(request);
+      return await this.sendInSession(call);
     } catch (error) {
       if (isFailure(error, 'premium_required', 'email_unverified'))
         await this.identity.onAccessRefused();
-      if (!isFailure(error, 'profile_missing')) throw error;
+      const isReplaced = call.profileId !== this.identity.current().profileId;
+      if (!isFailure(error, 'profile_missing') || isReplaced) throw error;
       await this.identity.onProfileMissing();
-      return this.sendInSession(request);
+      return this.sendInSession(call);
     }
   }
 
-  private async sendInSession<Reply>({ isForGuests, ...request }: ApiRequest): Promise<Reply> {
+  private async sendInSession<Reply>({ isForGuests, ...call }: Call): Promise<Reply> {
     const { token } = this.identity.current();
     try {
-      return await this.send(request);
+      return await this.send(call);
     } catch (error) {
       if (!token || !isFailure(error, 'sign_in_required')) throw error;
       // A late refusal of an old token must not end a newer session.
       if (token === this.identity.current().token) await this.identity.onTokenRejected();
       if (!isForGuests) throw error;
-      return this.send(request);
+      return this.send(call);
     }
   }
 
-  private async send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
-    const { deviceId, token, profileId } = this.identity.current();
+  private async send<Reply>({ profileId, ...request }: Call): Promise<Reply> {
+    const { deviceId, token } = this.identity.current();
     const headers = {
       'X-Device-Id': deviceId,
       'X-Profile-Id': profileId,

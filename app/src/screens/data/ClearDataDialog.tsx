@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Dialog, Notice } from '../../components';
+import { PendingDreamNotice } from '../../components/account/PendingDreamNotice';
 import { useStorageFailureText } from '../../helpers/hooks/data/useStorageFailureText';
 import { useTask } from '../../helpers/hooks/useTask';
 import { useStores } from '../../store/StoresContext';
@@ -53,6 +54,7 @@ export const ClearDataDialog = ({ onClose }: { onClose: () => void }) => {
       <AppText variant="caption" tone="muted">
         {t('data.clear.stays')}
       </AppText>
+      <PendingDreamNotice />
       {exporting.failure ? <Notice kind="error" text={describe(exporting.failure)} /> : null}
       {clearing.failure ? <Notice kind="error" text={t('data.clear.failed')} /> : null}
     </Dialog>

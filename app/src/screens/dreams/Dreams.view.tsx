@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
+  Disclaimer,
   FailureNotice,
   Footnote,
   Notice,
@@ -55,6 +56,7 @@ export const DreamsView = (props: DreamsViewProps) => {
           <Footnote icon="shield" text={t('dreams.privacy')} />
           <Sending {...props} />
           {!leadsWithLatest && latestCard}
+          {latest && <Disclaimer />}
         </>
       )}
     </Screen>

@@ -17,10 +17,13 @@ type AccountParts = {
   accounts: AccountService;
   cooldown: CooldownStore;
   settings: SettingsStore;
+  onSignedIn: () => void;
   onSignedOut: () => Promise<unknown>;
 };
 
 export class AccountStore {
+  private readonly refreshes = { asked: 0, answered: 0 };
+
   constructor(private readonly parts: AccountParts) {}
 
   get token(): string | null {
@@ -33,6 +36,11 @@ export class AccountStore {
 
   get isPremium(): boolean {
     return this.user?.isPremium ?? false;
+  }
+
+  /** The session ended by itself, so this is no guest. */
+  get hasLapsed(): boolean {
+    return !this.token && this.parts.lastKnown.value !== null;
   }
 
   /** The first thing that still stands between the person and the full book. */
@@ -51,13 +59,18 @@ export class AccountStore {
     if (this.parts.lastKnown.value?.id !== user.id) await this.parts.onSignedOut();
     this.revokeToken();
     await Promise.all([this.remember(user), this.parts.token.set(token)]);
+    this.parts.onSignedIn();
   }
 
   /** Out of reach of the server, the last known account stands. */
   async refresh(): Promise<void> {
-    const { token } = this;
+    const { token, refreshes } = this;
+    const turn = (refreshes.asked += 1);
     const user = token && (await this.parts.accounts.fetchUser().catch(() => null));
-    if (user && token === this.token) await this.remember(user);
+    // A slow reply from before a purchase must not take Premium away again.
+    if (!user || token !== this.token || turn < refreshes.answered) return;
+    refreshes.answered = turn;
+    await this.remember(user);
   }
 
   async signOut(): Promise<void> {
@@ -65,14 +78,13 @@ export class AccountStore {
     await this.forget();
   }
 
-  /** The last known account stays, to tell a lapsed session from a guest. */
   async expire(): Promise<void> {
     await this.parts.token.set(null);
   }
 
   async deleteFromServer(): Promise<void> {
     // As a guest the call would succeed and leave the account standing.
-    if (!this.token && this.parts.lastKnown.value) throw new RequestFailure('sign_in_required');
+    if (this.hasLapsed) throw new RequestFailure('sign_in_required');
     await this.parts.accounts.deleteEverything();
     await Promise.all([this.parts.settings.withdrawTerms(), this.forget()]);
   }

@@ -24,7 +24,8 @@ export class BookStore {
   queue: number[] = [];
   failure: unknown = null;
 
-  private isRunning = false;
+  /** Whom the queue is being written for. */
+  private owner: BookOwner | null = null;
 
   constructor(
     readonly kept: KeptValue<Book>,
@@ -51,22 +52,20 @@ export class BookStore {
   }
 
   async write(indexes: number[]): Promise<void> {
-    this.show([...new Set([...this.queue, ...indexes])]);
-    if (this.isRunning) return;
+    if (this.owner && this.isCurrent(this.owner))
+      return this.show([...new Set([...this.queue, ...indexes])]);
 
-    this.isRunning = true;
-    try {
-      for (let [index] = this.queue; index; [index] = this.queue) await this.writeNext(index);
-    } catch (failure) {
-      this.show([], failure);
-    } finally {
-      this.isRunning = false;
-    }
+    const { id: profileId, birth } = this.parts.profile;
+    if (!profileId || !birth) return;
+    this.owner = { profileId, birth, locale: this.parts.settings.locale };
+    this.show(indexes);
+    await this.writeQueue(this.owner);
   }
 
   /** Whatever is still being written will be dropped. */
-  stop(): void {
-    this.show([]);
+  stop(failure?: unknown): void {
+    this.owner = null;
+    this.show([], failure);
   }
 
   async startAgain(): Promise<void> {
@@ -74,17 +73,25 @@ export class BookStore {
     await this.kept.set(null);
   }
 
-  private async writeNext(index: number): Promise<void> {
-    const { id: profileId, birth } = this.parts.profile;
-    if (!profileId || !birth) return this.stop();
+  private async writeQueue(owner: BookOwner): Promise<void> {
+    try {
+      while (this.owner === owner) await this.writeNext(owner);
+    } catch (failure) {
+      if (this.owner === owner) this.stop(this.isCurrent(owner) ? failure : null);
+    }
+  }
 
-    const owner = { profileId, birth, locale: this.parts.settings.locale };
-    const chapter = await this.parts.books.writeChapter(index, owner.locale);
-    if (!this.queue.includes(index)) return;
-
-    await this.kept.set(this.withChapter(owner, chapter));
+  private async writeNext(owner: BookOwner): Promise<void> {
+    const [index] = this.queue;
     // After a change of birth or language, going on would replace this book unasked.
-    this.show(this.isCurrent(owner) ? this.queue.filter((other) => other !== index) : []);
+    if (!index || !this.isCurrent(owner)) return this.stop();
+
+    const chapter = await this.parts.books.writeChapter(index, owner.locale);
+    if (this.owner !== owner) return;
+
+    const saving = this.kept.set(this.withChapter(owner, chapter));
+    this.show(this.queue.slice(1));
+    await saving;
   }
 
   private withChapter(owner: BookOwner, chapter: Chapter): Book {

@@ -6,7 +6,7 @@ import type { PlanService } from '../../services/billing/PlanService';
 import type { AccountStore } from './AccountStore';
 import type { SettingsStore } from './SettingsStore';
 
-export type PurchasePhase =
+type PurchasePhase =
   'idle' | 'paying' | 'cancelled' | 'failed' | 'nothing' | 'confirming' | 'processing';
 
 const POLL_INTERVALS_MS: Partial<Record<PurchasePhase, number>> = {

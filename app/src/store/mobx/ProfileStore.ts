@@ -55,17 +55,13 @@ export class ProfileStore {
     return record && record.profileId === this.id ? record : null;
   }
 
-  isSameBirth(birth: BirthDetails): boolean {
-    return this.birth !== null && isSameBirth(this.birth, detailsOf(birth));
-  }
-
   searchPlaces(query: string) {
     return this.parts.charts.searchPlaces(query, this.parts.settings.locale);
   }
 
   async saveBirth(birth: BirthDetails): Promise<void> {
     const before = this.current?.profile;
-    const id = before && this.isSameBirth(birth) ? before.id : uuid.v4();
+    const id = before && isSameBirth(before, birth) ? before.id : uuid.v4();
     if (id === before?.id && birth.placeName === before.placeName) return;
 
     this.isJustCast = true;

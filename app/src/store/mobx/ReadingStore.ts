@@ -1,7 +1,7 @@
 import { SECOND_MS, type DreamReply, type Feeling } from '@sonaluna/domain';
 import { action, makeObservable, observable, observableRef } from 'mobx';
 
-import { isFailure } from '../../helpers/http';
+import { isFailure, type FailureCode, type RequestFailure } from '../../helpers/http';
 import { pause } from '../../helpers/utils/pause';
 import type { DreamService } from '../../services/dreams/DreamService';
 import type { StoredDreamRequest, StoredReading } from '../../types/storage';
@@ -10,9 +10,26 @@ import type { CooldownStore } from './CooldownStore';
 import type { DreamDraftStore } from './DreamDraftStore';
 import type { KeptValue } from './KeptValue';
 import type { ProfileStore } from './ProfileStore';
-import type { SettingsStore } from './SettingsStore';
 
 const IN_PROGRESS_RETRY_MS = 3 * SECOND_MS;
+
+/** After these the server holds no reading for the request. After any other it may. */
+const VERDICTS: FailureCode[] = [
+  'ai_failed',
+  'ai_timeout',
+  'dream_cooldown',
+  'premium_required',
+  'invalid_request',
+  'too_large',
+];
+/** No earlier try can have earned a reading, so any refusal of the first is final. */
+const FIRST_TRY_VERDICTS: FailureCode[] = [
+  ...VERDICTS,
+  'sign_in_required',
+  'profile_missing',
+  'rate_limited',
+  'internal',
+];
 
 type ReadingParts = {
   reading: KeptValue<StoredReading>;
@@ -22,7 +39,6 @@ type ReadingParts = {
   account: AccountStore;
   cooldown: CooldownStore;
   profile: ProfileStore;
-  settings: SettingsStore;
   secureId: () => string;
 };
 
@@ -30,6 +46,8 @@ type ReadingParts = {
 export class ReadingStore {
   isWaiting = false;
   failure: unknown = null;
+
+  private underWay = Promise.resolve();
 
   constructor(private readonly parts: ReadingParts) {
     makeObservable<this, 'show'>(this, {
@@ -54,18 +72,28 @@ export class ReadingStore {
   }
 
   async interpret(feeling: Feeling): Promise<void> {
-    const { dream, profile, request, settings, secureId } = this.parts;
+    const { dream, profile, request, secureId } = this.parts;
     // A new id would forfeit the reading that the pending one may have earned.
     if (this.pending || this.isWaiting || !profile.id) return this.resume();
 
-    const { text, hide } = dream.draft;
-    const fresh = { text, hide, feeling, locale: settings.locale, requestId: secureId() };
+    const fresh = { ...dream.request, feeling, requestId: secureId() };
     const pending = { profileId: profile.id, status: 'pending', request: fresh } as const;
-    await this.attempt(pending, () => request.commit(pending));
+    await this.waitFor(async () => {
+      await request.commit(pending);
+      await this.send(pending, FIRST_TRY_VERDICTS);
+    });
   }
 
   async resume(): Promise<void> {
-    if (this.pending && !this.isWaiting) await this.attempt(this.pending);
+    // A phone that wakes has yet to learn that the connection of the last try died in its sleep.
+    await this.underWay;
+    const { pending } = this;
+    if (pending && !this.isWaiting) await this.waitFor(() => this.send(pending, VERDICTS));
+  }
+
+  /** A reply that is still on its way will be dropped. */
+  withdraw(): void {
+    this.parts.request.hold(null);
   }
 
   /** Stores the reading, and only then lets go of the draft and the request. */
@@ -81,29 +109,26 @@ export class ReadingStore {
     this.show(this.isWaiting, null);
   }
 
-  private async attempt(pending: StoredDreamRequest, prepare?: () => Promise<void>): Promise<void> {
+  private waitFor(work: () => Promise<void>): Promise<void> {
     this.show(true, null);
-    try {
-      await prepare?.();
-      const reply = await this.ask(pending);
-      if (reply && this.isWanted(pending)) await this.receive(pending, reply);
-      this.show(false, null);
-    } catch (failure) {
-      if (this.isWanted(pending)) await this.settle(pending, failure);
-      this.show(false, failure);
-    }
+    this.underWay = work().then(
+      () => this.show(false, null),
+      (failure: unknown) => this.show(false, failure),
+    );
+    return this.underWay;
   }
 
-  private async ask(pending: StoredDreamRequest): Promise<DreamReply | null> {
-    while (this.isWanted(pending)) {
-      try {
-        return await this.parts.dreams.interpret(pending.request);
-      } catch (failure) {
-        if (!isFailure(failure, 'dream_in_progress')) throw failure;
-        await pause(IN_PROGRESS_RETRY_MS);
-      }
+  private async send(pending: StoredDreamRequest, verdicts: FailureCode[]): Promise<void> {
+    try {
+      const reply = await this.parts.dreams.interpret(pending.request);
+      if (this.isWanted(pending)) await this.receive(pending, reply);
+    } catch (failure) {
+      if (!this.isWanted(pending)) return;
+      if (isFailure(failure, ...verdicts)) await this.giveUp(pending, failure);
+      if (!isFailure(failure, 'dream_in_progress')) throw failure;
+      await pause(IN_PROGRESS_RETRY_MS);
+      if (this.pending) await this.send(pending, VERDICTS);
     }
-    return null;
   }
 
   private async receive({ profileId, request }: StoredDreamRequest, reply: DreamReply) {
@@ -113,29 +138,16 @@ export class ReadingStore {
     await Promise.all([this.save(), this.parts.cooldown.start(nextInSeconds)]);
   }
 
-  /** Only the server's own verdict ends a request; after anything else a reading may be waiting. */
-  private async settle(pending: StoredDreamRequest, failure: unknown): Promise<void> {
+  private async giveUp(pending: StoredDreamRequest, { code, details }: RequestFailure) {
     const { request, cooldown } = this.parts;
-    if (
-      !isFailure(
-        failure,
-        'ai_failed',
-        'ai_timeout',
-        'dream_cooldown',
-        'premium_required',
-        'invalid_request',
-        'too_large',
-      )
-    )
-      return;
     await request.set({ ...pending, status: 'failed' });
-    if (failure.code === 'dream_cooldown')
-      await cooldown.start(failure.details.retryAfterSeconds ?? 0);
+    if (code === 'dream_cooldown') await cooldown.start(details.retryAfterSeconds ?? 0);
   }
 
   // Signing out, clearing the data and editing the birth details each withdraw a request.
   private isWanted({ request }: StoredDreamRequest): boolean {
-    return this.pending?.request.requestId === request.requestId;
+    const stored = this.parts.profile.own(this.parts.request.value);
+    return stored?.request.requestId === request.requestId;
   }
 
   private show(isWaiting: boolean, failure: unknown): void {

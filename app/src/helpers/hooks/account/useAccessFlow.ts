@@ -18,6 +18,8 @@ export const useAccessFlow = () => {
 
   return useMemo(() => {
     const toChapter = (index: number, move: 'push' | 'replace') => {
+      // From a screen that was left during a wait, `replace` would take the place of the tabs.
+      if (!navigation.isFocused()) return;
       const isWritten = chapterOf(book.draft, index) !== undefined;
       const step = isWritten || index === 1 ? null : account.missingStep;
       if (step) return navigation[move](STEP_SCREENS[step], { chapter: index });
@@ -26,9 +28,8 @@ export const useAccessFlow = () => {
     };
 
     const finishStep = (chapter: number | undefined) => {
-      if (!navigation.isFocused()) return;
       if (chapter) toChapter(chapter, 'replace');
-      else navigation.goBack();
+      else if (navigation.isFocused()) navigation.goBack();
     };
 
     return { toChapter, finishStep };

@@ -23,7 +23,7 @@ import { formatUtcOffset } from '../../birth/utcOffset';
 export type ClockQuestion = TimeAmbiguity & { birth: BirthDetails };
 
 export const useBirthForm = () => {
-  const { profile, device, ui } = useStores();
+  const { profile, reading, device, ui } = useStores();
   const { t } = useTranslation();
   const [saved] = useState(profile.birth);
   const [clockQuestion, setClockQuestion] = useState<ClockQuestion | null>(null);
@@ -66,7 +66,9 @@ export const useBirthForm = () => {
   const confirmEdit = () =>
     ui.confirm({
       title: t('birth.replace.title'),
-      message: t('birth.replace.message'),
+      message: [t('birth.replace.message'), reading.pending && t('dreams.atStake')]
+        .filter(Boolean)
+        .join('\n\n'),
       confirmLabel: t('birth.replace.confirm'),
     });
 

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useIsFocused } from '@react-navigation/native';
 import { dreamRequestSchema, type Feeling } from '@sonaluna/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -10,6 +9,7 @@ import { useStores } from '../../../store/StoresContext';
 import { isFailure } from '../../http';
 import { useDestinations } from '../useDestinations';
 import { useFieldError } from '../useFieldError';
+import { useOnArrival } from '../useOnArrival';
 import { useTask } from '../useTask';
 
 const FORM = dreamRequestSchema.pick(['text', 'feeling']);
@@ -31,9 +31,10 @@ export const useDreamForm = () => {
     Keyboard.dismiss();
     // What the phone last knew may be stale, so the server is asked before anyone is turned away.
     if (!account.isPremium || cooldown.isRunning) await account.refresh();
+    if (account.hasLapsed) return go.signIn();
     if (!account.isPremium) return go.paywall();
     if (cooldown.isRunning) return go.interpretation();
-    return dream.preview
+    return dream.isPreviewed
       ? reading.interpret(chosen)
       : dream.fetchPreview().catch(setPreviewFailure);
   });
@@ -68,16 +69,4 @@ export const useDreamForm = () => {
     onSave: dream.kept.save,
     onOpenLatest: go.interpretation,
   };
-};
-
-/** Acts once on each new `arrival`, and only in view, so that nobody is pulled out of another tab. */
-const useOnArrival = (arrival: unknown, act: () => void) => {
-  const isFocused = useIsFocused();
-  const seen = useRef(arrival);
-
-  useEffect(() => {
-    if (!isFocused || arrival === seen.current) return;
-    seen.current = arrival;
-    if (arrival) act();
-  }, [isFocused, arrival, act]);
 };

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Checkbox, Dialog, FailureNotice } from '../../../components';
+import { PendingDreamNotice } from '../../../components/account/PendingDreamNotice';
 import type { Parting } from '../../../helpers/hooks/account/useProfileActions';
 import { useTask } from '../../../helpers/hooks/useTask';
 
@@ -23,6 +24,7 @@ export const PartingDialog = ({ kind, onConfirm, onClose }: PartingDialogProps) 
       actions={[{ label: t(`profile.${kind}.action`), kind: 'danger', isBusy, onPress: run }]}
       onClose={onClose}
     >
+      <PendingDreamNotice />
       <Checkbox label={t('profile.clearToo')} isChecked={shouldClear} onChange={setShouldClear} />
       <FailureNotice failure={failure} />
     </Dialog>
