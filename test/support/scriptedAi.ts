@@ -6,7 +6,7 @@ import { standInAnswer } from '../../dev/ai/standIn';
 import { listen, LOOPBACK } from '../../dev/listen';
 
 /** `content` is the model's text; `body` replaces the whole HTTP reply. */
-export type AiReply = { status?: number; content?: string; finishReason?: string; body?: string };
+type AiReply = { status?: number; content?: string; finishReason?: string; body?: string };
 
 /** `valid` is the stand-in's answer to the request. */
 export type AiStep = (valid: Record<string, unknown>) => AiReply | Promise<AiReply>;
@@ -55,5 +55,3 @@ export const startScriptedAi = async () => {
     stop: () => server.close().closeAllConnections(),
   };
 };
-
-export type ScriptedAi = Awaited<ReturnType<typeof startScriptedAi>>;

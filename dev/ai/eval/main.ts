@@ -1,5 +1,7 @@
 import { parseArgs } from 'node:util';
 
+import { LOCALES } from '@sonaluna/domain';
+
 import { createAiClient } from '../../../server/src/ai/client';
 import { loadFilter } from '../../../server/src/privacy';
 import { readStackConfig } from '../../stack/config';
@@ -11,22 +13,24 @@ import { EVAL_CASES, runTrial, type Trial } from './trial';
 
 const { positionals: locales } = parseArgs({ allowPositionals: true });
 const cases = EVAL_CASES.filter(({ locale }) => locales.length === 0 || locales.includes(locale));
+if (cases.length === 0) throw new Error(`The languages are ${LOCALES.join(', ')}.`);
 
 const config = readStackConfig(process.env, fromRoot('.data'));
 const { AI_BASE_URL = '', AI_MODEL = 'default', AI_API_KEY, AI_REASONING_EFFORT } = config.env;
-const { baseUrl, model, stop } = await {
+const start = {
   own: () => ({ baseUrl: AI_BASE_URL, model: AI_MODEL, stop: undefined }),
   local: () => startLocalAi(config),
   'stand-in': startStandInAi,
-}[config.ai]();
+}[config.ai];
+
+loadFilter();
+const { baseUrl, model, stop } = await start();
 const ai = createAiClient({
   baseUrl,
   model,
   apiKey: AI_API_KEY,
   reasoningEffort: AI_REASONING_EFFORT,
 });
-
-loadFilter();
 const trials: Trial[] = [];
 for (const dream of cases) {
   console.log(`\n${trials.length + 1}/${cases.length} ${dream.text}`);
@@ -36,15 +40,6 @@ for (const dream of cases) {
 }
 await stop?.();
 
-console.log(`\nModel: ${model}`);
-console.table(summarize(trials));
-if (config.ai === 'stand-in') console.log('For a real model, set DEV_AI=local or AI_BASE_URL.');
-console.log(`\nModel: ${model}`);
-console.table(summarize(trials));
-if (config.ai === 'stand-in') console.log('For a real model, set DEV_AI=local or AI_BASE_URL.');
-console.log(`\nModel: ${model}`);
-console.table(summarize(trials));
-if (config.ai === 'stand-in') console.log('For a real model, set DEV_AI=local or AI_BASE_URL.');
 console.log(`\nModel: ${model}`);
 console.table(summarize(trials));
 if (config.ai === 'stand-in') console.log('For a real model, set DEV_AI=local or AI_BASE_URL.');

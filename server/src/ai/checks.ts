@@ -22,6 +22,7 @@ export const findFaults = (
 ): Fault[] => {
   const faults: Fault[] = [];
   const texts = [heading, ...passages];
+  if (heading.includes('://')) faults.push({ kind: 'shape', correction: 'Write words, no links.' });
   if (!isWrittenIn(locale, passages)) {
     const correction = `Every text in your reply must be in ${LANGUAGE_NAMES[locale]}.`;
     faults.push({ kind: 'language', correction });

@@ -9,7 +9,7 @@ import { AiRefusal, type AiClient, type AiRequest } from './client';
 import { toMessages, type Prompt } from './prompt';
 import { findJson } from './replyFormat';
 
-export type AiParts = { ai: AiClient; log: Logger; settings: { aiTimeoutMs: number } };
+type AiParts = { ai: AiClient; log: Logger; settings: { aiTimeoutMs: number } };
 
 /** One piece of writing to ask for. */
 export type Commission<T> = Omit<AiRequest, 'messages'> & {

@@ -88,6 +88,7 @@ describe.each<[string, AiStep]>([
   ],
   ['one meaning', answering({ meanings: [venus] })],
   ['five questions', answering({ questions: Array(5).fill('Why?') })],
+  ['a link for an image', answering({ centralImage: 'https://example.com/sea.jpg' })],
   ['a blank image', answering({ centralImage: ' … ' })],
   ['a body that is in no chart', meaning('The water may be an old hurt.', 'chiron')],
   ['a wrong sign', meaning('Your Moon in Leo wants applause.')],
