@@ -1,3 +1,4 @@
+import { MARGIN } from './segment';
 import { ADVERB, ANY_VERB, COMPANY, COUNTED, PERSON_VERB, RELATION } from './vocabulary';
 
 /** How much cheaper a name becomes for starting, and for ending, at each position. */
@@ -20,7 +21,10 @@ const CLUES = [
 ];
 
 export const readSupport = (text: string): Support => {
-  const support = { before: new Int8Array(text.length + 1), after: new Int8Array(text.length + 1) };
+  const support = {
+    before: new Int8Array(text.length + MARGIN),
+    after: new Int8Array(text.length + MARGIN),
+  };
   for (const { side, pattern, weight } of CLUES) {
     for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
       support[side][side === 'before' ? pattern.lastIndex : match.index] = weight;

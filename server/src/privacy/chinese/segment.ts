@@ -2,20 +2,35 @@ import { chineseLexicon, wordCost } from '../lexicon/chinese';
 import { follow, NO_NODE, ROOT, valueAt } from '../lexicon/wordGraph';
 import type { Span } from '../text/spans';
 
-/** For each position of a simplified text, the cheapest reading that ends there, and its last word. */
-export type Lattice = { text: string; totals: Float64Array; lengths: Uint8Array; tags: Int8Array };
+/** A simplified text, and for each position the cheapest reading that ends there and its last word. */
+export type Lattice = {
+  codes: Uint16Array;
+  totals: Float64Array;
+  lengths: Uint8Array;
+  tags: Int8Array;
+};
 
 /** The tag of a word that comes from the lexicon. */
 export const PLAIN_WORD = -1;
 
 const UNKNOWN_CHARACTER_COST = 17;
 
-export const createLattice = (text: string): Lattice => ({
-  text,
-  totals: new Float64Array(text.length + 1),
-  lengths: new Uint8Array(text.length + 1),
-  tags: new Int8Array(text.length + 1),
-});
+// One read past the end of a table undoes the engine's optimised code.
+export const MARGIN = 8;
+
+const isHighSurrogate = (code: number) => code >= 0xd800 && code <= 0xdbff;
+
+export const createLattice = (text: string): Lattice => {
+  const size = text.length + MARGIN;
+  const codes = new Uint16Array(size);
+  for (let at = 0; at < text.length; at += 1) codes[at] = text.charCodeAt(at);
+  return {
+    codes,
+    totals: new Float64Array(size),
+    lengths: new Uint8Array(size),
+    tags: new Int8Array(size),
+  };
+};
 
 /** Proposes to read a stretch of the text as one word. */
 export const offer = (
@@ -32,28 +47,34 @@ export const offer = (
   tags[end] = tag;
 };
 
-/** Splits a run the cheapest way, into words of the lexicon and whatever `offerMore` proposes. */
+/**
+ * Splits a run the cheapest way, into words of the lexicon and whatever `offerMore` proposes at each
+ * position. `pair` is the lexicon's value for the two characters there.
+ */
 export const segment = (
   lattice: Lattice,
-  run: Span,
-  offerMore?: (start: number) => void,
+  { start: from, end: to }: Span,
+  offerMore?: (start: number, pair: number) => void,
 ): (Span & { tag: number })[] => {
-  const { text, totals, lengths, tags } = lattice;
+  const { codes, totals, lengths, tags } = lattice;
   const { words } = chineseLexicon();
 
-  totals.fill(Infinity, run.start, run.end + 1)[run.start] = 0;
-  for (let start = run.start; start < run.end; start += 1) {
-    const width = (text.codePointAt(start) ?? 0) > 0xffff ? 2 : 1;
+  for (let at = from; at <= to; at += 1) totals[at] = at === from ? 0 : Infinity;
+  for (let start = from; start < to; start += 1) {
+    const width = isHighSurrogate(codes[start] ?? 0) ? 2 : 1;
     offer(lattice, start, start + width, UNKNOWN_CHARACTER_COST, PLAIN_WORD);
-    for (let at = start, node = ROOT; at < run.end && node !== NO_NODE; at += 1) {
-      node = follow(words, node, text.charCodeAt(at));
-      offer(lattice, start, at + 1, wordCost(valueAt(words, node)), PLAIN_WORD);
+    let pair = 0;
+    for (let at = start, node = ROOT; at < to && node !== NO_NODE; at += 1) {
+      node = follow(words, node, codes[at] ?? 0);
+      const word = valueAt(words, node);
+      if (word !== 0) offer(lattice, start, at + 1, wordCost(word), PLAIN_WORD);
+      if (at === start + 1) pair = word;
     }
-    offerMore?.(start);
+    offerMore?.(start, pair);
   }
 
   const reading = [];
-  for (let end = run.end; end > run.start; end -= lengths[end] || 1)
+  for (let end = to; end > from; end -= lengths[end] || 1)
     reading.push({ start: end - (lengths[end] || 1), end, tag: tags[end] ?? PLAIN_WORD });
   return reading.reverse();
 };

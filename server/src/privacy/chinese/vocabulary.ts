@@ -10,6 +10,7 @@ export const RELATION = anyOf(`
 export const COMPANY = anyOf(
   '和 跟 与 给 给了 对 找 叫 喊 问 陪 帮 被 梦见 梦到 看见 看到 遇到 遇见 碰到 告诉 叫我 还有',
 );
+export const AND = characterSet('和跟与、');
 /** A counted or coloured thing follows. */
 export const COUNTED =
   '(?:[一二两三四五六七八九十几那这每半满][只条匹头朵片座棵颗根块张把个场群道阵层轮艘]?|色的)';

@@ -56,7 +56,7 @@ export const chineseLexicon = once(() => {
     doubleSurnames: new Map(doubleSurnames),
     opensDoubleSurname: characterSet(doubleSurnames.map(([surname]) => surname[0]).join('')),
     simplified: new Map(Object.entries(listed.simplified)),
-    traditional: new RegExp(`[${Object.keys(listed.simplified).join('')}]`, 'g'),
+    traditional: characterSet(Object.keys(listed.simplified).join('')),
   };
 });
 
@@ -65,5 +65,11 @@ export type ChineseLexicon = ReturnType<typeof chineseLexicon>;
 /** Every character keeps its position. */
 export const simplify = (text: string): string => {
   const { traditional, simplified } = chineseLexicon();
-  return text.replace(traditional, (character) => simplified.get(character) ?? character);
+  let [result, position] = ['', 0];
+  for (let at = 0; at < text.length; at += 1) {
+    if (!traditional[text.charCodeAt(at)]) continue;
+    result += text.slice(position, at) + simplified.get(text.charAt(at));
+    position = at + 1;
+  }
+  return result + text.slice(position);
 };
