@@ -37,3 +37,11 @@ it.each([
   cooldown.resume();
   expect(cooldown.secondsLeft).toBe(left);
 });
+
+it('never starts above the server’s figure, wherever the monotonic clock stands', async () => {
+  const clock = vi.spyOn(performance, 'now');
+  for (let step = 1; step <= 100; step += 1) {
+    clock.mockReturnValue(step * 123_456.7);
+    expect((await threeHoursLeft()).secondsLeft).toBe(3 * 3600);
+  }
+});

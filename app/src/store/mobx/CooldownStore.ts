@@ -20,7 +20,7 @@ export class CooldownStore {
 
   /** On the device's clock, whatever that says now. */
   get endsAt(): number {
-    return Date.now() + this.deadline - performance.now();
+    return Date.now() + this.msLeft;
   }
 
   async start(seconds: number): Promise<void> {
@@ -35,11 +35,16 @@ export class CooldownStore {
   /** The monotonic clock stops while a phone sleeps; the wall clock bridges the gap until the server is asked. */
   resume(): void {
     const { endsAt = 0, checkedAt = 0 } = this.kept.value ?? {};
-    this.deadline = performance.now() + endsAt - Math.max(Date.now(), checkedAt);
+    this.deadline = performance.now() + (endsAt - Math.max(Date.now(), checkedAt));
     this.tick();
   }
 
   tick(): void {
-    this.secondsLeft = Math.max(0, Math.ceil((this.deadline - performance.now()) / SECOND_MS));
+    this.secondsLeft = Math.max(0, Math.ceil(this.msLeft / SECOND_MS));
+  }
+
+  // Whole, or the clock's rounding error would be rounded up to a further second.
+  private get msLeft(): number {
+    return Math.round(this.deadline - performance.now());
   }
 }
