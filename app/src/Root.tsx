@@ -51,22 +51,23 @@ export const Root = observer(({ stores }: { stores: RootStore }) => {
 const StartUp = () => {
   const { status, retry } = useStartUp();
   if (status === 'unreadable') return <Trouble cause={status} onRetry={retry} />;
-  return status === 'ready' && <Running />;
+  return (
+    status === 'ready' && (
+      <>
+        <Lifecycle />
+        <Navigation />
+        <Overlays />
+        <StorageNotice />
+      </>
+    )
+  );
 };
 
-const Running = observer(() => {
+// Beside the screens, so that what it observes does not draw them again.
+const Lifecycle = observer(() => {
   useAppLifecycle();
-  return CONTENT;
+  return null;
 });
-
-// One element, so that a change of network does not draw every screen again.
-const CONTENT = (
-  <>
-    <Navigation />
-    <Overlays />
-    <StorageNotice />
-  </>
-);
 
 const Trouble = ({
   cause,

@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image, Linking } from 'react-native';
 
-import { expectText, signIn, tap } from './support/actions';
+import { expectText, heldBack, signIn, tap } from './support/actions';
 import { renderApp } from './support/renderApp';
 
 const openBook = async (options) => {
@@ -74,7 +74,7 @@ describe('the book', () => {
     await tap('Save to library');
     await app.setOffline(true);
     await tap(/^Library/);
-    await tap(/· English/);
+    await tap(/^(?!Delete).* · English/);
     await tap(/Life themes/);
     await expectText('The canned text of chapter 8.');
   });
@@ -120,6 +120,17 @@ describe('the book', () => {
     await tap(/Emociones/);
     await tap('Descartar y empezar de nuevo');
     expect(stores.book.draft).toMatchObject({ locale: 'es', chapters: [{ index: 2 }] });
+  });
+
+  it('stays on the tabs when a slow check ends after its chapter was left', async () => {
+    const { api } = await openBook({ as: 'free' });
+    await tap('Write chapter 1');
+    const account = heldBack();
+    api.answer('GET /me', account.answer);
+    await tap('Next chapter');
+    await tap('Back');
+    await account.release();
+    expect(screen.getByRole('tab', { name: 'Book' })).toBeSelected();
   });
 
   it('disables writing offline', async () => {

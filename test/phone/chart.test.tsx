@@ -2,11 +2,8 @@ import { wordingFor } from '@sonaluna/domain';
 import { screen } from '@testing-library/react-native';
 
 import { sampleReading } from '../support/storageSamples';
-import { expectText, tap } from './support/actions';
+import { expectText, openSheet, tap } from './support/actions';
 import { renderApp } from './support/renderApp';
-
-// The entry that Metro takes. Worklets made from the CommonJS build capture all of React Native.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 
 const wording = wordingFor('en');
 const SYDNEY = { placeName: 'Sydney', lat: -33.8679, lon: 151.2073, tz: 'Australia/Sydney' };
@@ -58,7 +55,7 @@ describe('the lists', () => {
     await expectText('Pisces 29°59′');
     await tap('Aspects', 'tab');
     expectRow(/^(Sun conjunct Mercury|Mercury conjunct Sun)/);
-    await tap('Sun: Pisces');
+    await openSheet('Sun: Pisces');
     await expectText(/^29°59′ · /);
     expect(screen.getByRole('button', { name: 'Conjunct Mercury' })).toHaveTextContent(/1°45′/);
   });
@@ -67,7 +64,7 @@ describe('the lists', () => {
 describe('explanations', () => {
   it('open offline, and lead from a body to an aspect and on to the other body', async () => {
     await openChart({}, { isOffline: true });
-    await tap(/^Moon, Capricorn/);
+    await openSheet(/^Moon, Capricorn/);
     await expectText(`The sign. ${wording.placementText('moon', 'capricorn')}`);
     await expectText(`The house. ${wording.bodyInHouseText('moon', 6)}`);
 
@@ -82,7 +79,7 @@ describe('explanations', () => {
     await openChart({ birthDate: '1990-04-01', birthTime: '07:30' });
     await tap('Houses', 'tab');
     expectRow(/^1st house · Taurus 7°/);
-    await tap(/12th house · Pisces 7°/);
+    await openSheet(/12th house · Pisces 7°/);
     await expectText(wording.houseText(12, 'pisces'));
     await expectText('Sun in Aries');
     await expectText('Mercury in Aries');
@@ -96,20 +93,20 @@ describe('explanations', () => {
     });
     await tap('Dreams', 'tab');
     await tap('Open the reading');
-    await tap('Jupiter in Cancer · 12th house');
+    await openSheet('Jupiter in Cancer · 12th house');
     await expectText(`The sign. ${wording.placementText('jupiter', 'cancer')}`);
   });
 
   it('cover the elements and modes', async () => {
     await openChart();
     expectRow('Cardinal: 6 of 10 planets');
-    await tap('Earth: 6 of 10 planets');
+    await openSheet('Earth: 6 of 10 planets');
     await expectText(wording.elementText('earth'));
   });
 
   it('say how the chart was cast', async () => {
     await openChart(SYDNEY);
-    await tap('About this chart');
+    await openSheet('About this chart');
     await expectText(/^Tropical/);
     await expectText('33°52′ S, 151°12′ E');
     await expectText('May 13, 1990, 23:30 UTC (world time)');
@@ -158,7 +155,7 @@ describe('without a birth time', () => {
     expectRow('Moon, Capricorn or Aquarius (Capricorn ≈26° at noon), approximate');
     await tap('Aspects', 'tab');
     expect(rows(/Moon.*≈\d° \(Orb\), approximate/)).toHaveLength(2);
-    await tap('Moon: Capricorn or Aquarius');
+    await openSheet('Moon: Capricorn or Aquarius');
     await expectText(`If Capricorn. ${wording.placementText('moon', 'capricorn')}`);
     await expectText(`If Aquarius. ${wording.placementText('moon', 'aquarius')}`);
   });

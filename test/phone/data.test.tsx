@@ -6,7 +6,7 @@ import { shareAsync } from 'expo-sharing';
 
 import { deviceFiles } from '../../app/src/services/files/deviceFiles';
 import { pickedFile, sampleBook, sampleNote } from '../support/storageSamples';
-import { tap } from './support/actions';
+import { openSheet, tap } from './support/actions';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -98,7 +98,7 @@ describe('Your data', () => {
 
     await tap('Profile');
     await tap(/^Your data/);
-    await tap(/^Set-aside records/);
+    await openSheet(/^Set-aside records/);
     expect(await screen.findByText(raw)).toBeOnTheScreen();
   });
 });

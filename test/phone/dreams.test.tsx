@@ -169,6 +169,28 @@ describe('the reading', () => {
     expect(await storage.dreamDraft.read()).toMatchObject({ text: DREAM });
   });
 
+  it('leads a lapsed session to Sign-in, and then fetches the reading that was on its way', async () => {
+    const { api, stores } = await writeDream();
+    api.fail('POST /dreams', 'timeout');
+    await send();
+    await act(() => stores.account.expire());
+    api.recover();
+    await tap('Send and interpret');
+    await signIn(api);
+    await expectText('Possible meanings');
+    const [first, second] = api.sent('POST /dreams');
+    expect(second).toEqual(first);
+  });
+
+  it('is not given up by signing out without a warning', async () => {
+    const { api } = await writeDream();
+    api.fail('POST /dreams', 'timeout');
+    await send();
+    await tap('Profile');
+    await tap('Sign out');
+    await expectText(/If you go on it will be lost/);
+  });
+
   it('opens the Paywall on a 402', async () => {
     const { api } = await writeDream();
     api.state.user.isPremium = false;

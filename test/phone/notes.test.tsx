@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { deviceDate } from '../../app/src/helpers/utils/dates';
 import { SQLITE_FULL } from '../support/storageDisk';
 import { sampleNote, sampleReading } from '../support/storageSamples';
-import { tap } from './support/actions';
+import { changeAppState, tap } from './support/actions';
 import { renderApp } from './support/renderApp';
 
 const DATE = '2020-03-01';
@@ -72,15 +71,10 @@ describe('the Notes screen', () => {
 });
 
 describe('the note editor', () => {
-  const leaveApp = () =>
-    jest
-      .mocked(AppState.addEventListener)
-      .mock.calls.forEach(([event, listener]) => event === 'change' && listener('background'));
-
   it.each([
     ['the field', () => fireEvent(editor(), 'blur')],
     ['the screen', () => fireEvent.press(screen.getByText('Done'))],
-    ['the app', leaveApp],
+    ['the app', () => changeAppState('background')],
   ])('saves at once on leaving %s', async (_what, leave) => {
     const { storedText } = await openNote();
     fireEvent.changeText(editor(), 'Sun after all');

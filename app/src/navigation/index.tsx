@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useTheme } from 'styled-components/native';
 
+import { SheetHost } from '../components/feedback/SheetHost';
 import { AppStack } from './stacks/AppStack';
 
 export const Navigation = () => {
@@ -14,9 +14,9 @@ export const Navigation = () => {
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <AppStack />
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 };

@@ -14,6 +14,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The entry that Metro takes. Worklets made from the CommonJS build capture all of React Native.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 jest.mock('expo-network', () => require('./network'));
 jest.mock('expo-secure-store', () => require('./keychain'));
 

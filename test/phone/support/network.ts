@@ -1,16 +1,14 @@
-import { useSyncExternalStore } from 'react';
-
-const listeners = new Set<() => void>();
+const listeners = new Set<(network: typeof state) => void>();
 let state = { isConnected: true };
 
-const subscribe = (listener: () => void) => {
+export const getNetworkStateAsync = async () => state;
+
+export const addNetworkStateListener = (listener: (network: typeof state) => void) => {
   listeners.add(listener);
-  return () => listeners.delete(listener);
+  return { remove: () => listeners.delete(listener) };
 };
 
-export const useNetworkState = () => useSyncExternalStore(subscribe, () => state);
-
-export const setConnected = (isConnected: boolean) => {
+export const setConnected = (isConnected: boolean, { isAnnounced = true } = {}) => {
   state = { isConnected };
-  listeners.forEach((listener) => listener());
+  if (isAnnounced) listeners.forEach((listener) => listener(state));
 };

@@ -11,6 +11,7 @@ import { RootStore, type AppParts } from '../../../app/src/store/rootStore';
 import { castNatalChart } from '../../../server/src/charts/natalChart';
 import { settleIn, type SeedOptions } from '../../support/appData';
 import { createCannedApi, type CannedApi } from '../../support/cannedApi';
+import { settle } from './actions';
 import { keychain } from './keychain';
 import { setConnected } from './network';
 
@@ -88,6 +89,7 @@ export const renderApp = async (options: AppOptions = {}) => {
     });
     render(<Root stores={stores} />);
     await screen.findAllByText(/\S/);
+    await settle();
     return stores;
   };
 

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { RADIUS } from '../../constants/theme';
@@ -28,9 +28,11 @@ export const Dialog = ({
   children,
 }: DialogProps) => {
   const { t } = useTranslation();
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Layer label={title} onClose={onClose}>
-      <Scrim behavior="padding">
+      <Scrim>
         <Panel keyboardShouldPersistTaps="handled">
           <Content $gap={14}>
             <Heading>{title}</Heading>
@@ -49,7 +51,7 @@ export const Dialog = ({
   );
 };
 
-const Scrim = styled(KeyboardAvoidingView)`
+const Scrim = styled.View`
   flex: 1;
   align-items: center;
   justify-content: center;

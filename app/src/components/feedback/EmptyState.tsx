@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { styled, useTheme } from 'styled-components/native';
+import { styled } from 'styled-components/native';
 
 import { Button, type ButtonProps } from '../buttons/Button';
 import { Column } from '../layouts/Boxes';
 import { AppText, Heading } from '../typography/AppText';
 import { Icon, Medallion, type IconName } from '../typography/Icon';
+import { Spinner } from './Spinner';
 
 type EmptyStateProps = { icon: IconName; title: string; text: string; action?: ButtonProps };
 
@@ -22,15 +21,11 @@ export const EmptyState = ({ icon, title, text, action }: EmptyStateProps) => (
   </Middle>
 );
 
-export const Loading = () => {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <Middle>
-      <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
-    </Middle>
-  );
-};
+export const Loading = () => (
+  <Middle>
+    <Spinner size="large" />
+  </Middle>
+);
 
 const Middle = styled(Column)`
   flex-grow: 1;

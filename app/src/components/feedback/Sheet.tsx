@@ -11,14 +11,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Tone } from '../../constants/theme';
 import { useBackKey } from '../../helpers/hooks/useBackKey';
+import { useStores } from '../../store/StoresContext';
 import { IconButton } from '../buttons/IconButton';
 import { Column, Row } from '../layouts/Boxes';
 import { AppText, Heading } from '../typography/AppText';
 import {
   Backdrop,
+  Container,
   FocusedTitle,
   Handle,
-  Layer,
   PeekBackdrop,
   Surface,
   UNSPOKEN,
@@ -51,6 +52,7 @@ export const Sheet = ({
   children,
 }: SheetProps) => {
   const { t } = useTranslation();
+  const { ui } = useStores();
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
@@ -69,8 +71,11 @@ export const Sheet = ({
     scroller.current?.scrollTo({ y: 0, animated: false });
     sheet.current?.collapse();
   }, [title]);
+  useEffect(() => {
+    ui.countSheet(1);
+    return () => ui.countSheet(-1);
+  }, [ui]);
 
-  // The library's own labels are English, and would fold the whole sheet into one spoken element.
   return (
     <BottomSheetModal
       ref={sheet}
@@ -81,7 +86,7 @@ export const Sheet = ({
       enableDynamicSizing={!peek}
       snapPoints={peek ? [peek, `${TALLEST * 100}%`] : undefined}
       maxDynamicContentSize={height * TALLEST}
-      containerComponent={Layer}
+      containerComponent={Container}
       backdropComponent={peek ? PeekBackdrop : Backdrop}
       backgroundComponent={Surface}
       handleComponent={Handle}

@@ -22,8 +22,8 @@ export const Backdrop = backdropFrom(0);
 export const PeekBackdrop = backdropFrom(1);
 
 /** VoiceOver skips only the siblings of a modal view, so the outermost view is the modal one. */
-export const Layer = ({ children }: PropsWithChildren) => (
-  <View accessibilityViewIsModal style={styles.layer}>
+export const Container = ({ children }: PropsWithChildren) => (
+  <View accessibilityViewIsModal style={styles.container}>
     {children}
   </View>
 );
@@ -65,7 +65,7 @@ export const FocusedTitle = ({ children }: PropsWithChildren) => {
 
 // The web build honours `box-none` only in a style sheet.
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   surface: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   title: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
 });

@@ -16,6 +16,8 @@ export const BareInput = ({ variant = 'input', style, ...props }: BareInputProps
     <TextInput
       placeholderTextColor={colors.muted}
       keyboardAppearance={isDark ? 'dark' : 'light'}
+      // The page scrolls in its place, and keeps the caret above the keyboard.
+      scrollEnabled={props.multiline ? false : undefined}
       style={[
         { ...font, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
         props.multiline && { lineHeight, ...GROWING },

@@ -7,7 +7,6 @@ import { styled, useTheme } from 'styled-components/native';
 
 import { useFieldError } from '../../helpers/hooks/useFieldError';
 import { useLocale } from '../../helpers/hooks/useLocale';
-import type { DateFormats } from '../../helpers/utils/dates';
 import { Touchable } from '../buttons/Touchable';
 import { Row } from '../layouts/Boxes';
 import { AppText } from '../typography/AppText';
@@ -23,13 +22,13 @@ const MODES = {
     icon: 'calendar',
     toInstant: (date: string) => `${date}T12:00:00Z`,
     fromInstant: (instant: string) => instant.slice(0, 10),
-    show: (dates: DateFormats, instant: string) => dates.full(instant),
+    format: 'full',
   },
   time: {
     icon: 'clock',
     toInstant: (time: string) => `2000-01-01T${time}:00Z`,
     fromInstant: (instant: string) => instant.slice(11, 16),
-    show: (dates: DateFormats, instant: string) => dates.time(instant, ZONE),
+    format: 'clock',
   },
 } as const;
 
@@ -48,9 +47,9 @@ export const DateTimeField = <Values extends FieldValues, Checked>({
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
-  const { icon, toInstant, fromInstant, show } = MODES[mode];
+  const { icon, toInstant, fromInstant, format } = MODES[mode];
   const value = field.value as string | undefined;
-  const shown = value ? show(dates, toInstant(value)) : placeholder;
+  const shown = value ? dates[format](value) : placeholder;
 
   const handleOpen = () => {
     Keyboard.dismiss();

@@ -1,12 +1,13 @@
 import { PLACE_QUERY_MAX_CHARACTERS, type Place } from '@sonaluna/domain';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, type TextInput } from 'react-native';
-import { styled, useTheme } from 'styled-components/native';
+import { Keyboard, type TextInput } from 'react-native';
+import { styled } from 'styled-components/native';
 
 import { splitPlaceName, toBirthplace, type Birthplace } from '../../helpers/birth/birthForm';
 import { usePlaceSearch } from '../../helpers/hooks/birth/usePlaceSearch';
 import { IconButton } from '../buttons/IconButton';
+import { Spinner } from '../feedback/Spinner';
 import { Column, Row } from '../layouts/Boxes';
 import { Icon } from '../typography/Icon';
 import { BareInput } from './BareInput';
@@ -24,7 +25,6 @@ type PlaceFieldProps = {
 
 export const PlaceField = ({ value, onChange, onNeedRoom, error }: PlaceFieldProps) => {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState('');
   const [isFocused, setIsFocused] = useState(false);
@@ -65,9 +65,7 @@ export const PlaceField = ({ value, onChange, onNeedRoom, error }: PlaceFieldPro
               autoComplete="off"
               autoCorrect={false}
             />
-            {search.isSearching && (
-              <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
-            )}
+            {search.isSearching && <Spinner />}
             {text ? (
               <IconButton
                 icon="x"

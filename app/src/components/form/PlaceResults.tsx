@@ -13,13 +13,18 @@ export const PlaceResults = ({ places, isUnavailable, retry, onChoose }: PlaceRe
   const { t } = useTranslation();
 
   if (isUnavailable) {
-    const action = { label: t('common.retry'), onPress: retry };
     return (
-      <Notice kind="caution" icon="cloud-off" text={t('birth.place.unavailable')} action={action} />
+      <Notice
+        kind="caution"
+        icon="cloud-off"
+        text={t('birth.place.unavailable')}
+        isNews
+        onRetry={retry}
+      />
     );
   }
   if (!places) return null;
-  if (places.length === 0) return <Notice icon="map" text={t('birth.place.nothing')} />;
+  if (places.length === 0) return <Notice isNews icon="map" text={t('birth.place.nothing')} />;
 
   return (
     <ListCard>

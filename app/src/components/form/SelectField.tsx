@@ -1,13 +1,16 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { styled, useTheme } from 'styled-components/native';
 
 import { RADIUS } from '../../constants/theme';
 import { Touchable } from '../buttons/Touchable';
-import { Row } from '../layouts/Boxes';
+import { Dialog } from '../feedback/Dialog';
+import { Divided, Row } from '../layouts/Boxes';
 import { AppText } from '../typography/AppText';
 import { Icon, type IconName } from '../typography/Icon';
 import { FIELD_HEIGHT, FieldBox, FieldFrame } from './FieldFrame';
+import { RadioRow } from './RadioRow';
 
 type Option<Value> = { value: Value; label: string };
 
@@ -31,9 +34,21 @@ export const SelectField = <Value extends string>({
   error,
 }: SelectFieldProps<Value>) => {
   const dropdown = useRef<IDropdownRef>(null);
+  // VoiceOver sees the dropdown's whole list as one element, so its tap opens a dialog instead.
+  const [isSpokenListOpen, setIsSpokenListOpen] = useState(false);
   const { colors, type } = useTheme();
   const chosen = options.find((option) => option.value === value);
   const textStyle = { ...type.input, marginLeft: 10 };
+
+  const handleOpen = () => {
+    Keyboard.dismiss();
+    dropdown.current?.open();
+  };
+
+  const handleChoose = (option: Option<Value>) => {
+    setIsSpokenListOpen(false);
+    onChange(option.value);
+  };
 
   return (
     <FieldFrame label={label} error={error}>
@@ -48,7 +63,7 @@ export const SelectField = <Value extends string>({
           mode="modal"
           autoScroll={false}
           placeholder={placeholder}
-          onChange={(option: Option<Value>) => onChange(option.value)}
+          onChange={handleChoose}
           renderLeftIcon={() => <Icon name={icon} tone="primary" />}
           renderRightIcon={() => <Icon name="chevron-down" tone="muted" />}
           renderItem={(option: Option<Value>, isSelected) => (
@@ -57,6 +72,7 @@ export const SelectField = <Value extends string>({
               {isSelected && <Icon name="check" tone="primary" />}
             </Item>
           )}
+          flatListProps={{ accessibilityLabel: label }}
           selectedTextProps={{ 'aria-hidden': true }}
           style={{ minHeight: FIELD_HEIGHT - 3, paddingHorizontal: 16 }}
           selectedTextStyle={[textStyle, { color: colors.text }]}
@@ -73,9 +89,24 @@ export const SelectField = <Value extends string>({
         />
         <Cover
           aria-label={`${label}: ${chosen?.label ?? placeholder}`}
-          onPress={() => dropdown.current?.open()}
+          onPress={handleOpen}
+          onAccessibilityTap={() => setIsSpokenListOpen(true)}
         />
       </FieldBox>
+      {isSpokenListOpen && (
+        <Dialog title={label} onClose={() => setIsSpokenListOpen(false)}>
+          <Divided>
+            {options.map((option) => (
+              <RadioRow
+                key={option.value}
+                title={option.label}
+                isChosen={option === chosen}
+                onPress={() => handleChoose(option)}
+              />
+            ))}
+          </Divided>
+        </Dialog>
+      )}
     </FieldFrame>
   );
 };

@@ -6,6 +6,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useAnnouncement } from '../../helpers/hooks/useAnnouncement';
 import { Column } from '../layouts/Boxes';
 import { AppText } from '../typography/AppText';
 import { Crescent } from './Crescent';
@@ -15,6 +16,7 @@ const BREATH_MS = 2400;
 
 /** A slowly breathing moon, for as long as the AI writes. */
 export const WaitingCard = ({ title, text }: { title: string; text: string }) => {
+  useAnnouncement(title);
   const breath = useSharedValue(0);
   useEffect(
     () => breath.set(withRepeat(withTiming(1, { duration: BREATH_MS }), -1, true)),

@@ -14,24 +14,17 @@ type NoteEditorProps = NoteFieldLook & { date: IsoDate; source?: NoteSource };
 export const NoteEditor = observer(({ date, source, ...look }: NoteEditorProps) => {
   const { t } = useTranslation();
   const day = useDayNote(date);
-  const retry = (onPress: () => unknown) => ({ label: t('common.retry'), onPress });
 
   if (day.phase === 'newer') return <Notice kind="caution" text={t('notes.editor.newer')} />;
   if (day.phase === 'unreadable') {
-    return (
-      <Notice kind="error" text={t('notes.editor.unreadable')} action={retry(() => day.open())} />
-    );
+    return <Notice kind="error" text={t('notes.editor.unreadable')} onRetry={() => day.open()} />;
   }
   // A field for each date, so that a late keyboard event cannot reach the next one.
   return (
     <Column key={date} $gap={8}>
       <NoteField day={day} onChangeText={(text) => day.edit(text, source)} {...look} />
       {day.failure ? (
-        <Notice
-          kind="error"
-          text={t(`data.failure.${day.failure}`)}
-          action={retry(() => day.save())}
-        />
+        <Notice kind="error" text={t(`data.failure.${day.failure}`)} onRetry={() => day.save()} />
       ) : (
         <TooLongNotice day={day} />
       )}

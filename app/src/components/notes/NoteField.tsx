@@ -44,7 +44,6 @@ export const NoteField = observer(
         </Header>
         <Input
           multiline
-          scrollEnabled={false}
           aria-label={t('notes.editor.labelFor', { date: dates.full(day.date) })}
           value={day.text}
           readOnly={day.phase !== 'ready'}

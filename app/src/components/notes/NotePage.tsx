@@ -25,7 +25,7 @@ export const NotePage = ({ date, onClose, children }: NotePageProps) => {
       <Page>
         <Bar $top={top}>
           <Fill>
-            <Heading>{title}</Heading>
+            <Heading maxFontSizeMultiplier={1.3}>{title}</Heading>
           </Fill>
           <Button kind="quiet" label={t('notes.done')} onPress={onClose} />
         </Bar>

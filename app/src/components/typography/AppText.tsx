@@ -3,7 +3,7 @@ import { styled, useTheme } from 'styled-components/native';
 
 import type { TextVariant, Tone } from '../../constants/theme';
 
-export type AppTextProps = TextProps & { variant?: TextVariant; tone?: Tone; isCentered?: boolean };
+type AppTextProps = TextProps & { variant?: TextVariant; tone?: Tone; isCentered?: boolean };
 
 export const AppText = ({
   variant = 'body',

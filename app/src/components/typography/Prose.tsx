@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text, View } from 'react-native';
 import Markdown, { type ASTNode, type RenderRules } from 'react-native-markdown-display';
 import { useTheme } from 'styled-components/native';
 
@@ -10,13 +10,18 @@ const wordsOnly = (node: ASTNode, children: ReactNode) => <Text key={node.key}>{
 // An AI wrote it, so it loads no image and opens no link. The parser leaves HTML as text.
 const INERT_RULES: RenderRules = { image: () => null, link: wordsOnly, blocklink: wordsOnly };
 
+// A browser's keyboard needs it to scroll. TalkBack would read all the paragraphs as one.
+const TAB_STOP = Platform.select({ web: 0 as const });
+
 export const Prose = ({ markdown }: { markdown: string }) => {
   const theme = useTheme();
   const styles = useMemo(() => proseStyles(theme), [theme]);
   return (
-    <Markdown rules={INERT_RULES} style={styles}>
-      {markdown}
-    </Markdown>
+    <View tabIndex={TAB_STOP}>
+      <Markdown rules={INERT_RULES} style={styles}>
+        {markdown}
+      </Markdown>
+    </View>
   );
 };
 

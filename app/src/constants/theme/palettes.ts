@@ -29,7 +29,7 @@ export const LIGHT = {
   scrim: 'rgba(7, 12, 31, 0.4)',
 };
 
-export type Palette = typeof LIGHT;
+type Palette = typeof LIGHT;
 export type Tone = keyof Palette;
 
 export const DARK: Palette = {

@@ -10,9 +10,7 @@ export const useBirthLine = () => {
   const { dates } = useLocale();
 
   return ({ birthDate, birthTime, placeName }: BirthDetails, utcOffset?: string): string => {
-    const time = birthTime
-      ? dates.time(`${birthDate}T${birthTime}Z`, 'UTC')
-      : t('common.timeUnknown');
+    const time = birthTime ? dates.clock(birthTime) : t('common.timeUnknown');
     return t('common.birthLine', {
       date: dates.full(birthDate),
       time: utcOffset ? `${time} (${utcOffset})` : time,

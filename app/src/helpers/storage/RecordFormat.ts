@@ -6,7 +6,7 @@ import { StorageError } from './StorageError';
 // Android writes a row over 2 MB and then cannot read it back.
 const RECORD_MAX_BYTES = 1024 * 1024;
 
-export type Decoded<T> =
+type Decoded<T> =
   { state: 'current' | 'older'; value: T } | { state: 'damaged' | 'newer'; value: null };
 
 const DAMAGED = { state: 'damaged', value: null } as const;

@@ -100,6 +100,8 @@ export const createDateFormats = (locale: Locale, deviceTag = '') => {
     weekday: formatter('ddd'),
     /** 0 for Sunday. */
     firstWeekday: moment.localeData(dateLocale).firstDayOfWeek(),
+    /** An `HH:mm` that belongs to no zone. */
+    clock: (time: string) => moment.utc(time, 'HH:mm').locale(dateLocale).format('LT'),
     /** On the clock of `zone`, or else the device's. */
     time: (instant: IsoInstant | number, zone?: string) =>
       (zone ? moment.tz(instant, zone) : moment(instant)).locale(dateLocale).format('LT'),

@@ -27,7 +27,7 @@ export const ChapterScreen = observer(({ route }: RouteProps<'Chapter'>) => {
       {chapter ? (
         <>
           {props.isUnsaved && <NotSavedNotice onRetry={props.onSave} />}
-          <Card $gap={6} tabIndex={0}>
+          <Card $gap={6}>
             <AppText variant="overline" tone="primary">
               {t(`book.themes.${chapter.theme}`)}
             </AppText>

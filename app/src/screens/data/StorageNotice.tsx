@@ -6,6 +6,7 @@ import { styled } from 'styled-components/native';
 import { AppText, Card, Fill, Icon, IconButton, Row, TextLink } from '../../components';
 import { GUTTER } from '../../constants/theme';
 import { useStorageNotice } from '../../helpers/hooks/data/useStorageNotice';
+import { useAnnouncement } from '../../helpers/hooks/useAnnouncement';
 
 const HEADER_CLEARANCE = 60;
 
@@ -14,6 +15,7 @@ export const StorageNotice = observer(() => {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const notice = useStorageNotice();
+  useAnnouncement(notice?.text);
   if (!notice) return null;
 
   return (

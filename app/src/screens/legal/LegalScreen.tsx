@@ -15,7 +15,7 @@ export const LegalScreen = ({ route }: RouteProps<'Legal'>) => {
 
   return (
     <Screen title={t(`legal.${page}.title`)}>
-      <Card tabIndex={0}>
+      <Card>
         <Prose markdown={t(`legal.${page}.body`, FIGURES)} />
         {page === 'credits' &&
           [GEONAMES_LINK, GEONAMES_LICENCE_LINK].map((link) => (

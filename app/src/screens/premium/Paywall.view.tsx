@@ -49,7 +49,11 @@ export const PaywallView = ({
       )}
       {!isOnline && !plans.failure && <OfflineNotice />}
       {phase !== 'idle' && phase !== 'paying' && (
-        <Notice kind={phase === 'failed' ? 'error' : 'info'} text={t(`premium.phase.${phase}`)} />
+        <Notice
+          isNews
+          kind={phase === 'failed' ? 'error' : 'info'}
+          text={t(`premium.phase.${phase}`)}
+        />
       )}
       <Column $gap={4}>
         <Button

@@ -35,11 +35,15 @@ export const WeekView = (props: WeekViewProps) => {
 const Outdated = ({ isCutOff, isOnline, failure, onRetry }: WeekViewProps) => {
   const { t } = useTranslation();
   if (!isCutOff && !failure) return null;
-  const retry = isOnline ? { label: t('common.retry'), onPress: onRetry } : undefined;
   return (
     <Inset>
       {isCutOff ? (
-        <Notice kind="caution" icon="wifi-off" text={t('week.outdated')} action={retry} />
+        <Notice
+          kind="caution"
+          icon="wifi-off"
+          text={t('week.outdated')}
+          onRetry={isOnline ? onRetry : undefined}
+        />
       ) : (
         <FailureNotice failure={failure} onRetry={onRetry} />
       )}

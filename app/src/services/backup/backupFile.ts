@@ -24,7 +24,7 @@ export type Backup = {
 /** `damaged` counts the records in the file that could not be opened. */
 export type OpenedBackup = Backup & { damaged: number };
 
-export type BackupFault = 'foreign' | 'cutOff' | 'notUtf8' | 'newerFile' | 'oversize';
+type BackupFault = 'foreign' | 'cutOff' | 'notUtf8' | 'newerFile' | 'oversize';
 
 export class BackupError extends Error {
   constructor(readonly fault: BackupFault) {

@@ -11,6 +11,7 @@ type Question = {
 export class OverlayStore {
   question: (Question & { settle: (isConfirmed: boolean) => void }) | null = null;
   message: string | null = null;
+  openSheets = 0;
 
   constructor() {
     makeAutoObservable(this, { question: observableRef });
@@ -24,6 +25,10 @@ export class OverlayStore {
   answer(isConfirmed: boolean): void {
     this.question?.settle(isConfirmed);
     this.question = null;
+  }
+
+  countSheet(change: 1 | -1): void {
+    this.openSheets += change;
   }
 
   toast(message: string | null): void {

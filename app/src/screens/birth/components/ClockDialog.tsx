@@ -12,7 +12,7 @@ type ClockDialogProps = ClockQuestion & { onAnswer: (choice: TimeChoice | null) 
 export const ClockDialog = ({ reason, choices, birth, onAnswer }: ClockDialogProps) => {
   const { t } = useTranslation();
   const { dates } = useLocale();
-  const time = dates.time(`${birth.birthDate}T${birth.birthTime}Z`, 'UTC');
+  const time = birth.birthTime && dates.clock(birth.birthTime);
 
   return (
     <Dialog

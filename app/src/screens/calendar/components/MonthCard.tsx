@@ -6,6 +6,7 @@ import { AppText, Card, Icon, IconButton, Row, Touchable } from '../../../compon
 import { SwipeArea } from '../../../components/transits/SwipeArea';
 import { TOUCH_TARGET } from '../../../constants/theme';
 import { addMonths, isCovered, monthOf, type IsoMonth } from '../../../helpers/calendar/months';
+import { useAnnouncement } from '../../../helpers/hooks/useAnnouncement';
 import { useLocale } from '../../../helpers/hooks/useLocale';
 import { Legend } from './Legend';
 import { MonthGrid, type MonthGridProps } from './MonthGrid';
@@ -24,6 +25,7 @@ export const MonthCard = ({ onSelectMonth, ...grid }: MonthCardProps) => {
   const [isPicking, setIsPicking] = useState(false);
   const month = monthOf(grid.date);
   const title = dates.month(grid.date);
+  useAnnouncement(title);
   const handleTurn = (months: number) => onSelectMonth(addMonths(month, months));
 
   return (

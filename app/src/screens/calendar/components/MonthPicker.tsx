@@ -12,6 +12,7 @@ import {
   yearOf,
   type IsoMonth,
 } from '../../../helpers/calendar/months';
+import { useAnnouncement } from '../../../helpers/hooks/useAnnouncement';
 import { useLocale } from '../../../helpers/hooks/useLocale';
 
 type MonthPickerProps = {
@@ -34,6 +35,7 @@ export const MonthPicker = ({ month, onSelect, onClose }: MonthPickerProps) => {
   const { t } = useTranslation();
   const { dates } = useLocale();
   const [year, setYear] = useState(yearOf(month));
+  useAnnouncement(year);
   const january = `${year}-01`;
   const months = Array.from({ length: MONTHS_IN_YEAR }, (_, index) => addMonths(january, index));
 

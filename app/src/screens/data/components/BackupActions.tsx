@@ -1,9 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { useTheme } from 'styled-components/native';
 
-import { ListCard, ListRow, Notice } from '../../../components';
+import { ListCard, ListRow, Notice, Spinner } from '../../../components';
 import { useLastExportText } from '../../../helpers/hooks/data/useLastExportText';
 import { useRestore } from '../../../helpers/hooks/data/useRestore';
 import { useStorageFailureText } from '../../../helpers/hooks/data/useStorageFailureText';
@@ -14,12 +12,10 @@ import { RestoreDialog } from './RestoreDialog';
 export const BackupActions = observer(() => {
   const { t } = useTranslation();
   const { data } = useStores();
-  const { colors } = useTheme();
   const describe = useStorageFailureText();
   const lastExport = useLastExportText();
   const exporting = useTask(() => data.exportBackup());
   const restore = useRestore();
-  const spinner = <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />;
 
   return (
     <>
@@ -28,23 +24,19 @@ export const BackupActions = observer(() => {
           icon="share"
           title={t('data.export.action')}
           subtitle={lastExport}
-          trailing={exporting.isBusy && spinner}
+          trailing={exporting.isBusy && <Spinner />}
           onPress={exporting.run}
         />
         <ListRow
           icon="download"
           title={t('data.restore.action')}
           subtitle={t('data.restore.hint')}
-          trailing={restore.choosing.isBusy && spinner}
+          trailing={restore.choosing.isBusy && <Spinner />}
           onPress={restore.choosing.run}
         />
       </ListCard>
       {exporting.failure ? (
-        <Notice
-          kind="error"
-          text={describe(exporting.failure)}
-          action={{ label: t('common.retry'), onPress: exporting.run }}
-        />
+        <Notice kind="error" text={describe(exporting.failure)} onRetry={exporting.run} />
       ) : null}
       <RestoreDialog {...restore} />
     </>

@@ -29,13 +29,7 @@ export const UsageCard = observer(() => {
   useEffect(() => void usage.reopen(), [usage]);
 
   if (usage.status === 'failed') {
-    return (
-      <Notice
-        kind="error"
-        text={t('data.failure.unreadable')}
-        action={{ label: t('common.retry'), onPress: () => usage.open() }}
-      />
-    );
+    return <Notice kind="error" text={t('data.failure.unreadable')} onRetry={() => usage.open()} />;
   }
   if (usage.status !== 'ready')
     return (

@@ -5,6 +5,7 @@ import { Text, type LayoutChangeEvent } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { AppText, Card, Heading, Icon, Row } from '../../../components';
+import { useAnnouncement } from '../../../helpers/hooks/useAnnouncement';
 import { previewPieces, type PreviewPiece } from '../../../helpers/utils/previewPieces';
 
 type AiPreviewProps = {
@@ -22,6 +23,7 @@ const unbreakable = (text: string) =>
 export const AiPreview = ({ text, preview, onToggleWord, onAppear }: AiPreviewProps) => {
   const { t } = useTranslation();
   const hasAppeared = useRef(false);
+  useAnnouncement(t('dreams.previewTitle'));
 
   const handleLayout = ({ nativeEvent }: LayoutChangeEvent) => {
     if (!hasAppeared.current) onAppear(nativeEvent.layout.y);

@@ -4,6 +4,7 @@ import { styled } from 'styled-components/native';
 
 import { AppText, Card, Column, Fill, Row, Touchable } from '../../../components';
 import { StatusLabel } from '../../../components/notes/SaveStatus';
+import { dayOf } from '../../../helpers/calendar/months';
 import { useLocale } from '../../../helpers/hooks/useLocale';
 import { excerptAround, searchTerms } from '../../../helpers/utils/noteSearch';
 import { writtenText } from '../../../helpers/utils/noteText';
@@ -15,7 +16,7 @@ type NoteCardProps = { note: StoredNote; query: string; onOpen: (date: IsoDate) 
 export const NoteCard = observer(({ note, query, onOpen }: NoteCardProps) => {
   const { dates } = useLocale();
   const hasFailed = useStores().notes.failedDates.has(note.date);
-  const day = Number(note.date.slice(-2));
+  const day = dayOf(note.date);
   const weekday = dates.weekday(note.date);
   const { before, match, after } = excerptAround(writtenText(note), searchTerms(query)[0]);
 

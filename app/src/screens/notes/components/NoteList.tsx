@@ -7,6 +7,7 @@ import { styled } from 'styled-components/native';
 
 import { EmptyState, Heading } from '../../../components';
 import { GUTTER } from '../../../constants/theme';
+import { monthOf } from '../../../helpers/calendar/months';
 import { useLocale } from '../../../helpers/hooks/useLocale';
 import type { StoredNote } from '../../../types/storage';
 import { NoteCard } from './NoteCard';
@@ -21,7 +22,8 @@ type NoteListProps = {
 const SCREENFUL = 7;
 const SCREENS_KEPT = 7;
 
-const monthOf = (note?: StoredNote) => note?.date.slice(0, 'YYYY-MM'.length);
+const opensMonth = (note: StoredNote, above?: StoredNote) =>
+  !above || monthOf(above.date) !== monthOf(note.date);
 
 export const NoteList = ({ notes, query, header, onOpen }: NoteListProps) => {
   const { t } = useTranslation();
@@ -38,7 +40,7 @@ export const NoteList = ({ notes, query, header, onOpen }: NoteListProps) => {
       keyExtractor={(note) => note.date}
       renderItem={({ item, index }) => (
         <>
-          {monthOf(item) !== monthOf(notes[index - 1]) && <Month>{dates.month(item.date)}</Month>}
+          {opensMonth(item, notes[index - 1]) && <Month>{dates.month(item.date)}</Month>}
           <NoteCard note={item} query={query} onOpen={onOpen} />
         </>
       )}
