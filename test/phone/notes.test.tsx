@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { deviceDate } from '../../app/src/helpers/utils/dates';
 import { SQLITE_FULL } from '../support/storageDisk';
 import { sampleNote, sampleReading } from '../support/storageSamples';
-import { changeAppState, tap } from './support/actions';
+import { changeAppState, settle, tap } from './support/actions';
 import { renderApp } from './support/renderApp';
 
 const DATE = '2020-03-01';
@@ -43,6 +43,8 @@ const freeSpace = () => void setItem.mockImplementation(workingSetItem);
 afterEach(freeSpace);
 
 describe('the Notes screen', () => {
+  afterEach(settle);
+
   it('searches without case or accents, and says when nothing matches', async () => {
     await openNotes();
     fireEvent.changeText(await screen.findByLabelText('Search your notes'), 'cafe');
@@ -71,6 +73,8 @@ describe('the Notes screen', () => {
 });
 
 describe('the note editor', () => {
+  afterEach(settle);
+
   it.each([
     ['the field', () => fireEvent(editor(), 'blur')],
     ['the screen', () => fireEvent.press(screen.getByText('Done'))],

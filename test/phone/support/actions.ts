@@ -1,16 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, FlatList, type AppStateStatus } from 'react-native';
 
 const SETTLING_MS = 100;
 
-/** The tab navigator and the sheets finish a change on timers of their own. */
-export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, SETTLING_MS)));
+/** Tabs, sheets and lists finish a change on timers of their own. */
+export const settle = async () =>
+  act(() => new Promise((resolve) => setTimeout(resolve, SETTLING_MS)));
 
 /** Taps a control once it is there, and lets what follows from the tap settle. */
 export const tap = async (name: string | RegExp, role = 'button') => {
   const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
-  if (role === 'tab') await settle();
+  if (role === 'tab' || screen.UNSAFE_queryByType(FlatList)) await settle();
 };
 
 /** A sheet neither slides in nor out until it has been measured. */

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Locale, User } from '@sonaluna/domain';
 import { act, render, screen } from '@testing-library/react-native';
+import { clearTimers } from 'mobx-react-lite';
 
 import { secretStore } from '../../../app/src/helpers/storage/secretStore';
 import { Root } from '../../../app/src/Root';
@@ -23,6 +24,8 @@ type AppOptions = SeedOptions & {
   prepareApi?: (api: CannedApi) => void;
   parts?: Partial<AppParts>;
 };
+
+afterAll(() => clearTimers());
 
 const deviceStorage = () =>
   new StorageService({ keyValues: AsyncStorage, secrets: secretStore, secureId: randomUUID });
