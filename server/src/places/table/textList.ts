@@ -1,3 +1,5 @@
+import { transcode } from 'node:buffer';
+
 export type TextList = {
   length: number;
   at: (line: number) => string;
@@ -9,7 +11,8 @@ export const LINE_END = '\n';
 
 /** Lines kept as one string: a million separate ones would take several times the memory. */
 export const openTextList = (lines: Buffer): TextList => {
-  const text = lines.toString();
+  // Node keeps a long UTF-16 string off the heap, which V8 lets grow to four times what it holds.
+  const text = transcode(lines, 'utf8', 'utf16le').toString('utf16le');
   const startAfter = (start = 0) => text.indexOf(LINE_END, start) + 1;
   let length = 0;
   for (let start = 0; start < text.length; start = startAfter(start)) length++;
