@@ -10,7 +10,10 @@ export type DaySky = { date: IsoDate; transits: Transit[]; moonSign: Sign };
 
 export type DayCard = DaySky & { prompts: string[]; explanation: string };
 
-type DatedEvent = { date: IsoDate; label: string; utc: IsoInstant; approximate?: boolean };
+/** An instant on the profile zone's clock. Only the server knows that zone's full history. */
+export type ZonedInstant = { utc: IsoInstant; utcOffsetMinutes: number };
+
+type DatedEvent = ZonedInstant & { date: IsoDate; label: string; approximate?: boolean };
 
 export type Highlight = DatedEvent &
   Transit & {
@@ -18,6 +21,7 @@ export type Highlight = DatedEvent &
     weight: 'major' | 'passing';
     /** When the transit enters and leaves the 1° orb. */
     window: { from: IsoInstant; to: IsoInstant };
+    windowDates: { from: IsoDate; to: IsoDate };
   };
 
 export type LunarReturn = DatedEvent & { kind: 'lunarReturn' };

@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
-import type { IsoDate, IsoInstant } from '@sonaluna/domain';
+import type { IsoDate, LunarReturn } from '@sonaluna/domain';
 
 export const SCREENS = {
   Welcome: 'Welcome',
@@ -51,7 +51,7 @@ export type AppParamList = {
   [SCREENS.FirstBirthDetails]: undefined;
   [SCREENS.BirthDetails]: undefined;
   [SCREENS.Home]: NavigatorScreenParams<TabsParamList>;
-  [SCREENS.ReturnChart]: { utc: IsoInstant };
+  [SCREENS.ReturnChart]: { lunarReturn: LunarReturn };
   /** Without `bookId`, a chapter of the book in progress. */
   [SCREENS.Chapter]: { index: number; bookId?: string };
   [SCREENS.Library]: undefined;

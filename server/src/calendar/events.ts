@@ -33,7 +33,11 @@ export const calendarEvents = (birth: BirthDetails, query: CalendarQuery): Calen
   const span = spanToSearch(query, zone);
   const natal = natalPositions(birth);
   const wording = wordingFor(query.locale);
-  const dated = (time: number) => ({ date: dateAt(time, zone), utc: toInstant(time) });
+  const dated = (time: number) => ({
+    date: dateAt(time, zone),
+    utc: toInstant(time),
+    utcOffsetMinutes: zone.offset(time),
+  });
 
   const passes = query.ongoing ? findHighlightsInEffect(natal, span) : findHighlights(natal, span);
   const highlights = passes.map((pass): Highlight => {
@@ -42,10 +46,10 @@ export const calendarEvents = (birth: BirthDetails, query: CalendarQuery): Calen
     return {
       kind: 'highlight',
       label: wording.transitTitle(transit),
-      date: dateAt(pass.time, zone),
-      utc: toInstant(pass.time),
+      ...dated(pass.time),
       weight: weightOf(transit),
       window: { from: toInstant(stay.start), to: toInstant(stay.end) },
+      windowDates: { from: dateAt(stay.start, zone), to: dateAt(stay.end, zone) },
       ...transit,
     };
   });

@@ -8,7 +8,7 @@ import {
   type TransitAspect,
 } from '@sonaluna/domain';
 
-import { dateInZone, daysBetween } from '../utils/dates';
+import { daysBetween } from '../utils/dates';
 
 export const isLunarReturn = (event: CalendarEvent): event is LunarReturn =>
   event.kind === 'lunarReturn';
@@ -41,18 +41,12 @@ export const eventsOn = (events: readonly CalendarEvent[], date: IsoDate) => {
 };
 
 /** The slow transits within orb on a date but exact on another, each by its nearest pass. */
-export const stillInEffect = (
-  events: readonly CalendarEvent[],
-  date: IsoDate,
-  zone: string,
-): Highlight[] => {
+export const stillInEffect = (events: readonly CalendarEvent[], date: IsoDate): Highlight[] => {
   const daysAway = (pass: Highlight) => Math.abs(daysBetween(date, pass.date));
   const passes = events
     .filter(isHighlight)
     .filter(({ transiting }) => isSlowBody(transiting))
-    .filter(
-      ({ window }) => dateInZone(window.from, zone) <= date && date <= dateInZone(window.to, zone),
-    )
+    .filter(({ windowDates: { from, to } }) => from <= date && date <= to)
     .sort((one, other) => daysAway(one) - daysAway(other));
   return passes
     .filter((pass) => pass === passes.find((other) => aspectKey(other) === aspectKey(pass)))

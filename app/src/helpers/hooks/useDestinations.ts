@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { IsoInstant } from '@sonaluna/domain';
+import type { LunarReturn } from '@sonaluna/domain';
 import { useMemo } from 'react';
 
 import { SCREENS, type AppParamList, type DateRange, type LegalPage } from '../../navigation/types';
@@ -20,7 +20,8 @@ export const useDestinations = () => {
           screen: SCREENS.Dreams,
           params: { screen: SCREENS.Interpretation },
         }),
-      returnChart: (utc: IsoInstant) => navigation.navigate(SCREENS.ReturnChart, { utc }),
+      returnChart: (lunarReturn: LunarReturn) =>
+        navigation.navigate(SCREENS.ReturnChart, { lunarReturn }),
       library: () => navigation.navigate(SCREENS.Library),
       savedBook: (bookId: string) => navigation.navigate(SCREENS.SavedBook, { bookId }),
       savedChapter: (bookId: string, index: number) =>

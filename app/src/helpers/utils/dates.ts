@@ -1,4 +1,10 @@
-import { DAY_MS, type IsoDate, type IsoInstant, type Locale } from '@sonaluna/domain';
+import {
+  DAY_MS,
+  type IsoDate,
+  type IsoInstant,
+  type Locale,
+  type ZonedInstant,
+} from '@sonaluna/domain';
 import moment from 'moment-timezone';
 import 'moment/locale/en-gb';
 import 'moment/locale/es';
@@ -47,17 +53,15 @@ const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1
 export const deviceDate = (instant?: IsoInstant | number): IsoDate =>
   moment(instant).format(ISO_DATE);
 
-export const dateInZone = (instant: IsoInstant, zone: string): IsoDate =>
-  moment.tz(instant, zone).format(ISO_DATE);
-
 /** Whether the device's clock and the zone's show the same at an instant. */
-export const isDeviceClock = (instant: IsoInstant, zone: string): boolean =>
-  moment(instant).utcOffset() === moment.tz(instant, zone).utcOffset();
+export const isDeviceClock = ({ utc, utcOffsetMinutes }: ZonedInstant): boolean =>
+  moment(utc).utcOffset() === utcOffsetMinutes;
 
-/** `BST`, or `UTC−3` where the zone has no letters of its own. */
-export const zoneLabel = (instant: IsoInstant, zone: string): string => {
-  const time = moment.tz(instant, zone);
-  return /^[A-Z]/.test(time.zoneAbbr()) ? time.zoneAbbr() : formatUtcOffset(time.utcOffset());
+/** `BST`, or `UTC−3` where moment has no letters for that offset of the zone. */
+export const zoneLabel = ({ utc, utcOffsetMinutes }: ZonedInstant, zone: string): string => {
+  const time = moment.tz(utc, zone);
+  const isNamed = time.utcOffset() === utcOffsetMinutes && /^[A-Z]/.test(time.zoneAbbr());
+  return isNamed ? time.zoneAbbr() : formatUtcOffset(utcOffsetMinutes);
 };
 
 export const daysBetween = (from: IsoDate, to: IsoDate): number =>
@@ -102,9 +106,10 @@ export const createDateFormats = (locale: Locale, deviceTag = '') => {
     firstWeekday: moment.localeData(dateLocale).firstDayOfWeek(),
     /** An `HH:mm` that belongs to no zone. */
     clock: (time: string) => moment.utc(time, 'HH:mm').locale(dateLocale).format('LT'),
-    /** On the clock of `zone`, or else the device's. */
-    time: (instant: IsoInstant | number, zone?: string) =>
-      (zone ? moment.tz(instant, zone) : moment(instant)).locale(dateLocale).format('LT'),
+    /** On the device's clock. */
+    time: (instant: IsoInstant | number) => moment(instant).locale(dateLocale).format('LT'),
+    zoneTime: ({ utc, utcOffsetMinutes }: ZonedInstant) =>
+      moment.utc(utc).add(utcOffsetMinutes, 'minutes').locale(dateLocale).format('LT'),
   };
 };
 

@@ -28,7 +28,7 @@ export const CalendarView = (props: CalendarViewProps) => {
         events={events}
         status={<MissingMonth {...props} />}
       />
-      {events && <InEffect events={events} date={date} zone={birth.tz} />}
+      {events && <InEffect events={events} date={date} />}
       <CalendarActions {...props} />
       <Footnote
         icon="clock"

@@ -1,3 +1,4 @@
+import type { BirthDetails, LunarReturn } from '@sonaluna/domain';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
@@ -15,17 +16,14 @@ import { ChartExplorer } from '../../components/chart/ChartExplorer';
 import { splitPlaceName } from '../../helpers/birth/birthForm';
 import { useReturnChart } from '../../helpers/hooks/calendar/useReturnChart';
 import { useLocale } from '../../helpers/hooks/useLocale';
-import { dateInZone } from '../../helpers/utils/dates';
 import type { RouteProps } from '../../navigation/types';
 import { ReturnHeading } from './components/ReturnHeading';
 
 export const ReturnChartScreen = observer(({ route }: RouteProps<'ReturnChart'>) => {
   const { t } = useTranslation();
-  const { utc } = route.params;
-  const { chart, failure, retry, birth, isOnline } = useReturnChart(utc);
-  const header = birth && (
-    <Occasion utc={utc} zone={birth.tz} place={splitPlaceName(birth.placeName).town} />
-  );
+  const { lunarReturn } = route.params;
+  const { chart, failure, retry, birth, isOnline } = useReturnChart(lunarReturn.utc);
+  const header = birth && <Occasion lunarReturn={lunarReturn} birth={birth} />;
 
   return (
     <Page>
@@ -43,17 +41,16 @@ export const ReturnChartScreen = observer(({ route }: RouteProps<'ReturnChart'>)
   );
 });
 
-const Occasion = ({ utc, zone, place }: { utc: string; zone: string; place: string }) => {
+const Occasion = ({ lunarReturn, birth }: { lunarReturn: LunarReturn; birth: BirthDetails }) => {
   const { t } = useTranslation();
   const { dates } = useLocale();
-  const date = dateInZone(utc, zone);
+  const place = splitPlaceName(birth.placeName).town;
   return (
     <NightCard>
       <ReturnHeading
-        date={date}
-        utc={utc}
-        zone={zone}
-        subtitle={t('calendar.chart.castFor', { date: dates.full(date), place })}
+        lunarReturn={lunarReturn}
+        zone={birth.tz}
+        subtitle={t('calendar.chart.castFor', { date: dates.full(lunarReturn.date), place })}
       />
     </NightCard>
   );

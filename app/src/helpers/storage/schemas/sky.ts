@@ -71,7 +71,10 @@ const eventOf = <const Kind extends string>(...kinds: Kind[]) =>
     date: skyTime,
     label: string().defined(),
     utc: skyTime,
+    utcOffsetMinutes: number().required(),
   }).required();
+
+const span = object({ from: skyTime, to: skyTime }).required();
 
 const lunarReturn = eventOf('lunarReturn');
 const moonPhase = eventOf('newMoon', 'fullMoon').shape({ sign });
@@ -80,7 +83,8 @@ const highlight = eventOf('highlight').shape({
   weight: string()
     .oneOf(['major', 'passing'] as const)
     .required(),
-  window: object({ from: skyTime, to: skyTime }).required(),
+  window: span,
+  windowDates: span,
 });
 
 const calendarEvent = lazy((event?: { kind?: unknown }) => {

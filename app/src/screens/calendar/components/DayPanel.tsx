@@ -48,10 +48,9 @@ export const DayPanel = ({ date, zone, isToday, events, status }: DayPanelProps)
               key={aspectKey(highlight) + highlight.utc}
               highlight={highlight}
               date={date}
-              zone={zone}
             />
           ))}
-          {phase && <PhaseRow key={phase.utc} phase={phase} zone={zone} />}
+          {phase && <PhaseRow key={phase.utc} phase={phase} />}
         </Divided>
       )}
       <NoteEditor date={date} source="calendar" />

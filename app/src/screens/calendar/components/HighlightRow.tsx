@@ -12,13 +12,13 @@ import { StayLine, type StayProps } from './StayLine';
 
 /** A highlight as seen from `date`: on its own day, or on another while it is in effect. */
 export const HighlightRow = (props: StayProps) => {
-  const { highlight, date, zone } = props;
+  const { highlight, date } = props;
   const { t } = useTranslation();
   const { dates, wording } = useLocale();
-  const { to, days } = stayOf(highlight, date, zone);
+  const { to, days } = stayOf(highlight, date);
   const isItsDay = highlight.date === date;
   const when = isItsDay
-    ? isTimed(highlight) && dates.time(highlight.utc, zone)
+    ? isTimed(highlight) && dates.zoneTime(highlight)
     : t('calendar.day.until', { date: dates.shortFrom(to, date) });
 
   const gist = (

@@ -5,11 +5,11 @@ import { ListCard, SectionHeading } from '../../../components';
 import { aspectKey, stillInEffect } from '../../../helpers/calendar/events';
 import { HighlightRow } from './HighlightRow';
 
-type InEffectProps = { events: CalendarEvent[]; date: IsoDate; zone: string };
+type InEffectProps = { events: CalendarEvent[]; date: IsoDate };
 
-export const InEffect = ({ events, date, zone }: InEffectProps) => {
+export const InEffect = ({ events, date }: InEffectProps) => {
   const { t } = useTranslation();
-  const highlights = stillInEffect(events, date, zone);
+  const highlights = stillInEffect(events, date);
   if (highlights.length === 0) return null;
 
   return (
@@ -17,7 +17,7 @@ export const InEffect = ({ events, date, zone }: InEffectProps) => {
       <SectionHeading>{t('calendar.day.inEffect')}</SectionHeading>
       <ListCard>
         {highlights.map((highlight) => (
-          <HighlightRow key={aspectKey(highlight)} highlight={highlight} date={date} zone={zone} />
+          <HighlightRow key={aspectKey(highlight)} highlight={highlight} date={date} />
         ))}
       </ListCard>
     </>

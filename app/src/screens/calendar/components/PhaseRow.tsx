@@ -5,13 +5,8 @@ import { ExpandingRow } from '../../../components/transits/ExpandingRow';
 import { useLocale } from '../../../helpers/hooks/useLocale';
 import { Mark } from './Mark';
 
-export const PhaseRow = ({
-  phase: { kind, sign, utc },
-  zone,
-}: {
-  phase: MoonPhase;
-  zone: string;
-}) => {
+export const PhaseRow = ({ phase }: { phase: MoonPhase }) => {
+  const { kind, sign } = phase;
   const { dates, wording } = useLocale();
   return (
     <ExpandingRow
@@ -21,7 +16,7 @@ export const PhaseRow = ({
         </Medallion>
       }
       title={wording.moonPhaseTitle(kind, sign)}
-      subtitle={`${dates.time(utc, zone)} · ${wording.moonPhasePrompt(kind)}`}
+      subtitle={`${dates.zoneTime(phase)} · ${wording.moonPhasePrompt(kind)}`}
     >
       <AppText>{wording.moonPhaseText(kind)}</AppText>
     </ExpandingRow>

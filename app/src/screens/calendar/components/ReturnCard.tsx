@@ -17,13 +17,13 @@ export const ReturnCard = ({ lunarReturn, zone }: { lunarReturn: LunarReturn; zo
   const { calendar } = useStores();
   const go = useDestinations();
   const [isExplained, setIsExplained] = useState(false);
-  const { date, utc, approximate } = lunarReturn;
+  const { date, approximate } = lunarReturn;
 
   return (
     <Frame>
       <Sky isCard>
         <ReturnHeading
-          {...lunarReturn}
+          lunarReturn={lunarReturn}
           zone={zone}
           subtitle={t(approximate ? 'calendar.approximate' : 'calendar.return.tagline')}
         >
@@ -32,7 +32,7 @@ export const ReturnCard = ({ lunarReturn, zone }: { lunarReturn: LunarReturn; zo
               icon="compass"
               tone="gold"
               label={t('calendar.return.chart')}
-              onPress={() => go.returnChart(utc)}
+              onPress={() => go.returnChart(lunarReturn)}
             />
           )}
         </ReturnHeading>

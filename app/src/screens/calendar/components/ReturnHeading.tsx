@@ -7,23 +7,18 @@ import { AppText, Crescent, Fill, Row } from '../../../components';
 import { useLocale } from '../../../helpers/hooks/useLocale';
 import { deviceDate, isDeviceClock, zoneLabel } from '../../../helpers/utils/dates';
 
-type ReturnHeadingProps = Pick<LunarReturn, 'date' | 'utc' | 'approximate'> & {
+type ReturnHeadingProps = {
+  lunarReturn: LunarReturn;
   zone: string;
   subtitle: string;
   children?: ReactNode;
 };
 
 /** When a return happens: at the birthplace, and on the device's clock where that differs. */
-export const ReturnHeading = ({
-  date,
-  utc,
-  approximate,
-  zone,
-  subtitle,
-  children,
-}: ReturnHeadingProps) => {
+export const ReturnHeading = ({ lunarReturn, zone, subtitle, children }: ReturnHeadingProps) => {
   const { t } = useTranslation();
   const { dates } = useLocale();
+  const { date, utc, approximate } = lunarReturn;
   const deviceTime =
     deviceDate(utc) === date
       ? dates.time(utc)
@@ -41,13 +36,13 @@ export const ReturnHeading = ({
           </AppText>
         ) : (
           <AppText variant="strong">
-            {t('calendar.return.at', { time: dates.time(utc, zone) })}{' '}
+            {t('calendar.return.at', { time: dates.zoneTime(lunarReturn) })}{' '}
             <AppText variant="caption" tone="muted">
-              {zoneLabel(utc, zone)}
+              {zoneLabel(lunarReturn, zone)}
             </AppText>
           </AppText>
         )}
-        {!approximate && !isDeviceClock(utc, zone) && (
+        {!approximate && !isDeviceClock(lunarReturn) && (
           <AppText variant="caption" tone="gold">
             {t('calendar.return.onDevice', { time: deviceTime })}
           </AppText>

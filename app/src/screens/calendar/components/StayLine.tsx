@@ -9,20 +9,20 @@ import { stayOf } from '../../../helpers/calendar/stay';
 import { useLocale } from '../../../helpers/hooks/useLocale';
 import { StayTrack } from './StayTrack';
 
-export type StayProps = { highlight: Highlight; date: IsoDate; zone: string };
+export type StayProps = { highlight: Highlight; date: IsoDate };
 
 type StopProps = { name: string; when: string; align: 'left' | 'center' | 'right' };
 
 /** The start–exact–end line of a highlight, filled as far as `date`. */
-export const StayLine = ({ highlight, date, zone }: StayProps) => {
+export const StayLine = ({ highlight, date }: StayProps) => {
   const { t } = useTranslation();
   const { dates, wording } = useLocale();
-  const { from, to, peakShare, passedShare } = stayOf(highlight, date, zone);
+  const { from, to, peakShare, passedShare } = stayOf(highlight, date);
   const turnsBack = highlight.orb > 0;
   const peak = (highlight.approximate && 'around') || (turnsBack && 'closest') || 'exact';
   const peakDate = dates.shortFrom(highlight.date, date);
   const peakTime = isTimed(highlight)
-    ? t('calendar.dateAndTime', { date: peakDate, time: dates.time(highlight.utc, zone) })
+    ? t('calendar.dateAndTime', { date: peakDate, time: dates.zoneTime(highlight) })
     : peakDate;
 
   return (
