@@ -4,6 +4,7 @@ import type { BriefedPlacement } from '../../server/src/ai/briefing';
 import { readStatements } from '../../server/src/ai/claims/claims';
 import { NO_IMAGERY } from '../../server/src/ai/claims/mentions';
 import type { Material } from '../../server/src/ai/prompt';
+import { sentencesOf } from '../../server/src/ai/words';
 import type { DreamMaterial } from '../../server/src/dreams/prompt';
 import { messageOf, serveChat, type ChatRequest, type RunningAi } from './chatServer';
 import { STAND_IN_WORDS } from './standInWords';
@@ -41,7 +42,7 @@ const reading = ({ locale, placements, dream }: DreamMaterial) => {
         locale,
         at === 0 ? words.notice : '',
         words.meaning(image, name),
-        explanation,
+        sentencesOf(explanation ?? '')[0],
       ),
     })),
     questions: words.questions(image),

@@ -35,7 +35,12 @@ export const tourApp = async (
   { textScale, ...options }: TourOptions,
   visit: (name: string, page: Page) => Promise<unknown>,
 ) => {
-  const app = await stack.open({ reducedMotion: 'reduce', ...options });
+  const app = await stack.open({
+    reducedMotion: 'reduce',
+    // The week and the calendar read differently each day.
+    beforeLoad: (page) => page.clock.setSystemTime('2027-01-07T09:41:00Z'),
+    ...options,
+  });
   const { page, email } = app;
   const locale = matchLocale([options.locale]);
   const words = TRANSLATIONS[locale];

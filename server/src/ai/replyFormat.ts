@@ -1,5 +1,7 @@
 import { textField, tidyText } from '@sonaluna/domain';
 
+import { sentencesOf } from './words';
+
 /** Strict servers want every property required and no other allowed. */
 export const jsonObject = (properties: Record<string, object>) => ({
   type: 'object',
@@ -16,6 +18,18 @@ export const proseField = () =>
     .transform((value: unknown) => (typeof value === 'string' ? tidyText(value) : value))
     .required()
     .matches(/\p{L}/u);
+
+const HEADING_MAX_CHARACTERS = 200;
+
+/** Shown in large type. When a small model runs on, only its first sentence is kept. */
+export const headingField = () =>
+  proseField()
+    .transform((value: unknown) =>
+      typeof value === 'string' && value.length > HEADING_MAX_CHARACTERS
+        ? sentencesOf(value)[0]
+        : value,
+    )
+    .max(HEADING_MAX_CHARACTERS);
 
 const parseJson = (text: string): unknown => {
   try {

@@ -4,7 +4,7 @@ import { object } from 'yup';
 import { briefPlacements } from '../ai/briefing';
 import type { Commission } from '../ai/generate';
 import { SHARED_RULES, LANGUAGE_NAMES } from '../ai/prompt';
-import { jsonObject, jsonText, proseField } from '../ai/replyFormat';
+import { headingField, jsonObject, jsonText, proseField } from '../ai/replyFormat';
 import { pointsForTheme, THEMES } from './themes';
 
 const PLACEMENT_TOKENS = 1600;
@@ -23,7 +23,7 @@ const withoutLinks = (markdown: string) =>
     .replace(/!?\[([^[\]]*)\](?:\((?:[^()\n]|\([^()\n]*\))*\)|\[[^[\]]*\])/g, '$1')
     .replace(/^\[[^[\]]+\]: .*$/gm, '');
 
-const replySchema = object({ title: proseField(), body: proseField() });
+const replySchema = object({ title: headingField(), body: proseField() });
 
 const instructionsFor = (language: string) =>
   `You write one chapter of the Book of Destiny, a personal narrative drawn from the reader's natal chart, for self-reflection. You get JSON: the chart's "placements" that bear on the chapter, with explanations.

@@ -5,7 +5,7 @@ import type { Reader } from '../ai/checks';
 import { readStatements } from '../ai/claims/claims';
 import { imageryOf } from '../ai/claims/mentions';
 import type { Commission } from '../ai/generate';
-import { jsonObject, jsonText, proseField } from '../ai/replyFormat';
+import { headingField, jsonObject, jsonText, proseField } from '../ai/replyFormat';
 import { dreamPrompt, READING_ITEMS, type DreamToRead } from './prompt';
 
 export type Reading = Omit<DreamInterpretation, 'id' | 'createdAt' | 'status'>;
@@ -43,7 +43,7 @@ const meaningSchema = object({ body: mixed().nullable(), meaning: proseField() }
   .required();
 
 const replySchema = object({
-  centralImage: proseField(),
+  centralImage: headingField(),
   meanings: array(meaningSchema).required().min(min).max(max),
   questions: array(proseField()).required().min(min).max(max),
   needsSupport: mixed().nullable(),

@@ -67,6 +67,11 @@ describe('a usable reply', () => {
     expect((await submit()).body.centralImage).toBe('flooded library');
   });
 
+  it('may run on after its image', async () => {
+    ai.play(answering({ centralImage: `A flooded library. ${'It stands for much. '.repeat(20)}` }));
+    expect((await submit()).body.centralImage).toBe('A flooded library.');
+  });
+
   it('links a meaning to the body that its text speaks of', async () => {
     ai.play(meaning('Your Mars in Pisces may wade on.', 'sun'));
     expect((await submit()).body.linkedBodies).toEqual(['mars', 'venus']);
@@ -89,6 +94,7 @@ describe.each<[string, AiStep]>([
   ['one meaning', answering({ meanings: [venus] })],
   ['five questions', answering({ questions: Array(5).fill('Why?') })],
   ['a link for an image', answering({ centralImage: 'https://example.com/sea.jpg' })],
+  ['an endless image', answering({ centralImage: 'a door and '.repeat(30) })],
   ['a blank image', answering({ centralImage: ' … ' })],
   ['a body that is in no chart', meaning('The water may be an old hurt.', 'chiron')],
   ['a wrong sign', meaning('Your Moon in Leo wants applause.')],
