@@ -13,7 +13,7 @@ const eventually = <T>(read: () => Promise<T>) => expect.poll(read, { timeout: 1
 const glyph = (page: Page, body: string) => page.getByTestId(`wheel-body-${body}`);
 
 const tapGlyph = async (page: Page, body: string) => {
-  // Waits for the wheel to stop scrolling.
+  // Brings the wheel into view.
   await page.getByRole('img', { name: /^Chart wheel/ }).tap({ trial: true });
   const { x, y, width, height } = await glyph(page, body).boundingBox();
   await page.touchscreen.tap(x + width / 2, y + height / 2);
@@ -87,6 +87,8 @@ describeInBrowser('birth details and the chart', (stack) => {
     async (birthDate) => {
       const { page } = await openChart({
         ...SMALL_PHONE,
+        // A smooth scroll could move a glyph between its measuring and the tap.
+        reducedMotion: 'reduce',
         birth: { birthDate, birthTime: '00:10' },
       });
       const boxes = await Promise.all(
