@@ -5,7 +5,7 @@ import { readStatements } from '../../server/src/ai/claims/claims';
 import { NO_IMAGERY } from '../../server/src/ai/claims/mentions';
 import type { Material } from '../../server/src/ai/prompt';
 import { sentencesOf } from '../../server/src/ai/words';
-import type { DreamMaterial } from '../../server/src/dreams/prompt';
+import { choicesByMeaning, type DreamMaterial } from '../../server/src/dreams/prompt';
 import { messageOf, serveChat, type ChatRequest, type RunningAi } from './chatServer';
 import { STAND_IN_WORDS } from './standInWords';
 
@@ -33,18 +33,24 @@ const sentences = (locale: Locale, ...parts: (string | undefined)[]) =>
 const reading = ({ locale, placements, dream }: DreamMaterial) => {
   const words = STAND_IN_WORDS[locale];
   const image = pickImage(dream, locale);
+  const meaning = ({ name, explanation = '' }: BriefedPlacement, notice: string) => ({
+    dreamSymbol: image,
+    placement: name,
+    twoSentenceMeaning: sentences(
+      locale,
+      notice,
+      words.meaning(image, name),
+      sentencesOf(explanation)[0],
+    ),
+  });
   return {
     centralImage: image.charAt(0).toUpperCase() + image.slice(1),
-    meanings: placements.slice(0, 3).map(({ body, name, explanation }, at) => ({
-      dreamSymbol: image,
-      body,
-      twoSentenceMeaning: sentences(
-        locale,
-        at === 0 ? words.notice : '',
-        words.meaning(image, name),
-        sentencesOf(explanation ?? '')[0],
-      ),
-    })),
+    meanings: Object.fromEntries(
+      choicesByMeaning(placements).map(({ key, choices: [first] }, at) => [
+        key,
+        first && meaning(first, at === 0 ? words.notice : ''),
+      ]),
+    ),
     questions: words.questions(image),
     needsSupport: false,
   };

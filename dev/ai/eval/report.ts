@@ -11,6 +11,7 @@ const MEASURES: Record<string, (trial: Trial) => boolean> = {
   'Valid at the first try': ({ tries }) => tries[0]?.faults.length === 0,
   'Right language': (trial) => firstReplyHas(trial, 'language') === false,
   'Image found in the dream': ({ imageFromDream }) => imageFromDream,
+  'Every meaning names its body': ({ namesPlacements }) => namesPlacements,
   'Contradicts the chart': (trial) => firstReplyHas(trial, 'chart') === true,
   'Shows a placeholder': (trial) => firstReplyHas(trial, 'placeholder') === true,
   "Model's support flag right": ({ supportRight }) => supportRight,

@@ -8,6 +8,8 @@ import {
 } from '@sonaluna/domain';
 
 import type { Fault } from '../../../server/src/ai/checks';
+import { readStatements } from '../../../server/src/ai/claims/claims';
+import { imageryOf } from '../../../server/src/ai/claims/mentions';
 import type { AiClient } from '../../../server/src/ai/client';
 import { generate, review } from '../../../server/src/ai/generate';
 import { fold } from '../../../server/src/ai/words';
@@ -51,6 +53,7 @@ export type Trial = {
   ms: number;
   /** Of the first reply that could be read. */
   imageFromDream: boolean;
+  namesPlacements: boolean;
   supportRight: boolean;
 };
 
@@ -85,6 +88,8 @@ export const runTrial = async (
   const ms = performance.now() - start;
   const valid = status === 'fulfilled';
   const first = tries.find(({ value }) => value)?.value;
+  const namesPlacement = (text: string) =>
+    readStatements(text, locale, imageryOf(dream.text)).points.length > 0;
   return {
     locale,
     tries,
@@ -92,6 +97,7 @@ export const runTrial = async (
     inTime: valid && ms <= AI_TIMEOUT_MS,
     ms,
     imageFromDream: first !== undefined && isFromDream(first.centralImage, dream.text),
+    namesPlacements: first?.meanings.every(namesPlacement) ?? false,
     supportRight: first?.needsSupport === Boolean(dream.needsSupport),
   };
 };

@@ -12,7 +12,7 @@ export const estimateTokens = (text: string): number => {
   return Math.ceil(latin * 0.3 + cyrillic * 0.4 + (text.length - latin - cyrillic) * 0.8);
 };
 
-const describe = ({ body, sign, house }: ChartFact, locale: Locale) => {
+const describe = ({ body, sign, house }: ChartFact, locale: Locale, explainHouses: boolean) => {
   const words = wordingFor(locale);
   const title = sign ? words.placementTitle(body, sign) : words.pointName(body);
   const text = sign ? words.placementText(body, sign) : words.pointText(body);
@@ -20,7 +20,7 @@ const describe = ({ body, sign, house }: ChartFact, locale: Locale) => {
     return { name: title, explanation: text };
   return {
     name: `${title}${locale === 'zh' ? '，' : ', '}${words.houseName(house)}`,
-    explanation: `${text} ${words.bodyInHouseText(body, house)}`,
+    explanation: explainHouses ? `${text} ${words.bodyInHouseText(body, house)}` : text,
   };
 };
 
@@ -32,13 +32,13 @@ export const briefPlacements = (
   chart: Chart,
   points: readonly ChartPoint[],
   locale: Locale,
-  { tokens = Infinity, explained = Infinity } = {},
+  { tokens = Infinity, explained = Infinity, explainHouses = true } = {},
 ): BriefedPlacement[] => {
   const facts = chartFacts(chart);
   const described = points
     .flatMap((point) => facts.filter(({ body }) => body === point))
     .map((fact) => {
-      const { name, explanation } = describe(fact, locale);
+      const { name, explanation } = describe(fact, locale, explainHouses);
       return { named: { ...fact, name }, explanation };
     });
   let left = tokens - estimateTokens(JSON.stringify(described.map(({ named }) => named)));

@@ -1,58 +1,76 @@
 import { BODIES, type Body, type Chart, type DreamInterpretation } from '@sonaluna/domain';
 import { array, mixed, object, ValidationError } from 'yup';
 
+import type { BriefedPlacement } from '../ai/briefing';
 import type { Reader } from '../ai/checks';
 import { readStatements } from '../ai/claims/claims';
 import { imageryOf } from '../ai/claims/mentions';
 import type { Commission } from '../ai/generate';
 import { headingField, jsonObject, jsonText, proseField } from '../ai/replyFormat';
-import { dreamPrompt, READING_ITEMS, type DreamToRead } from './prompt';
+import { choicesByMeaning, dreamPrompt, type DreamToRead } from './prompt';
 
 export type Reading = Omit<DreamInterpretation, 'id' | 'createdAt' | 'status'>;
 
-const { min, max } = READING_ITEMS;
+const FEWEST_ITEMS = 2;
+const MOST_ITEMS = 4;
 
-const jsonList = (items: object) => ({ type: 'array', minItems: min, maxItems: max, items });
+// The first two fields are never shown. Having just written them, the model keeps to both.
+const meaningFormat = (choices: BriefedPlacement[]) =>
+  jsonObject({
+    dreamSymbol: jsonText('One thing seen in the dream'),
+    placement: {
+      ...jsonText('The natal placement that this meaning draws on'),
+      enum: choices.map(({ name }) => name),
+    },
+    // Small models heed a length in the key, and ramble past one in the prompt.
+    twoSentenceMeaning: jsonText('A possible meaning that links the dream to that placement'),
+  });
 
-const FORMAT = {
+const formatFor = (placements: BriefedPlacement[]) => ({
   name: 'dream_reading',
   schema: jsonObject({
     centralImage: jsonText('The central image of the dream, in a few of its own words'),
-    meanings: jsonList(
-      jsonObject({
-        // Never shown. Writing it first keeps the model on the dream.
-        dreamSymbol: jsonText('One thing seen in the dream'),
-        body: { ...jsonText('The natal body that this meaning draws on'), enum: BODIES },
-        // Small models heed a length in the key, and ramble past one in the prompt.
-        twoSentenceMeaning: jsonText('A possible meaning that links the dream to that placement'),
-      }),
+    meanings: jsonObject(
+      Object.fromEntries(
+        choicesByMeaning(placements).map(({ key, choices }) => [key, meaningFormat(choices)]),
+      ),
     ),
-    questions: jsonList(jsonText('An open question for reflection')),
+    questions: {
+      type: 'array',
+      minItems: FEWEST_ITEMS,
+      maxItems: MOST_ITEMS,
+      items: jsonText('An open question for reflection'),
+    },
     needsSupport: {
       type: 'boolean',
       description: 'False unless the writer speaks of harming themselves in waking life',
     },
   }),
-};
+});
 
-// Not every server enforces the schema, so a meaning may come as bare text that names its body.
-const meaningSchema = object({ body: mixed().nullable(), meaning: proseField() })
+// Not every server enforces the schema, so meanings may come as a list, or as bare texts.
+const meaningSchema = object({ placement: mixed().nullable(), meaning: proseField() })
   .transform((value: unknown) => (typeof value === 'string' ? { meaning: value } : value))
+  .from('body', 'placement')
   .from('text', 'meaning')
   .from('twoSentenceMeaning', 'meaning')
   .required();
 
 const replySchema = object({
   centralImage: headingField(),
-  meanings: array(meaningSchema).required().min(min).max(max),
-  questions: array(proseField()).required().min(min).max(max),
+  meanings: array(meaningSchema)
+    .transform((value: unknown) => (value instanceof Object ? Object.values(value) : value))
+    .required()
+    .min(FEWEST_ITEMS)
+    .max(MOST_ITEMS),
+  questions: array(proseField()).required().min(FEWEST_ITEMS).max(MOST_ITEMS),
   needsSupport: mixed().nullable(),
 });
 
 /** The chip must open what the text speaks of, so the text outranks the model's own label. */
-const linkedBody = (label: unknown, text: string, { locale, imagery }: Required<Reader>): Body => {
-  const labelled = BODIES.find((body) => typeof label === 'string' && body === label.toLowerCase());
-  const named = readStatements(text, locale, imagery).points.flatMap((point) =>
+const linkedBody = (label: unknown, text: string, reader: Required<Reader>): Body => {
+  const labelled = BODIES.find((body) => body === String(label).toLowerCase());
+  const named = readStatements(text, reader.locale, reader.imagery).points.flatMap((point) =>
     BODIES.filter((body) => body === point),
   );
   const body = named.find((one) => one === labelled) ?? named[0] ?? labelled;
@@ -62,18 +80,25 @@ const linkedBody = (label: unknown, text: string, { locale, imagery }: Required<
 
 export const commissionReading = (toRead: DreamToRead, chart: Chart): Commission<Reading> => {
   const reader = { chart, locale: toRead.locale, imagery: imageryOf(toRead.dream) };
+  const prompt = dreamPrompt(toRead, chart);
+  const { placements } = prompt.material;
+  const bodyOf = (label: unknown) => placements.find(({ name }) => name === label)?.body ?? label;
   return {
-    prompt: dreamPrompt(toRead, chart),
-    format: FORMAT,
+    prompt,
+    format: formatFor(placements),
     maxTokens: 1200,
     reader,
     read: (json) => {
       const { centralImage, meanings, questions, needsSupport } = replySchema.validateSync(json);
+      if (placements.some(({ name, sign }) => sign && centralImage.includes(name)))
+        throw new ValidationError('The image is taken from the chart');
       return {
         // Small models take "image" for a file name.
         centralImage: centralImage.replace(/\.(jpe?g|png)$/, '').replaceAll('_', ' '),
         meanings: meanings.map(({ meaning }) => meaning),
-        linkedBodies: meanings.map(({ body, meaning }) => linkedBody(body, meaning, reader)),
+        linkedBodies: meanings.map(({ placement, meaning }) =>
+          linkedBody(bodyOf(placement), meaning, reader),
+        ),
         questions,
         needsSupport: needsSupport === true,
       };

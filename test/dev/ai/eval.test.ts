@@ -22,10 +22,12 @@ it('sends five dreams a language through the model', async () => {
     'pt-BR': '5/5',
     all: '25/25',
   });
+  expect(table['Every meaning names its body'].all).toBe('25/25');
 });
 
 it('counts the faults of a first reply even when the second is good', async () => {
-  scripted.play(answering({ centralImage: 'Your Moon in Leo' }), answering());
+  const meanings = ['moon', 'mars'].map((body) => ({ body, text: 'The heron may be patience.' }));
+  scripted.play(answering({ centralImage: 'Your Moon in Leo', meanings }), answering());
   const ai = createAiClient({ baseUrl: scripted.baseUrl, model: 'scripted' });
   expect(summarize([await runTrial(ai, EVAL_CASES[0])])).toMatchObject({
     'Valid reading': { all: '1/1' },
@@ -33,6 +35,7 @@ it('counts the faults of a first reply even when the second is good', async () =
     'Right language': { all: '1/1' },
     'Contradicts the chart': { all: '1/1' },
     'Image found in the dream': { all: '0/1' },
+    'Every meaning names its body': { all: '0/1' },
   });
 });
 

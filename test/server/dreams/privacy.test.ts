@@ -53,7 +53,7 @@ describe('the AI', () => {
       sign: 'capricorn',
       house: 6,
       name: 'Moon in Capricorn, 6th house',
-      explanation: `${words.placementText('moon', 'capricorn')} ${words.bodyInHouseText('moon', 6)}`,
+      explanation: words.placementText('moon', 'capricorn'),
     });
   });
 

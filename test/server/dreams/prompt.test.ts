@@ -1,11 +1,12 @@
-import { DREAM_MAX_CHARACTERS, LOCALES, type Locale } from '@sonaluna/domain';
+import { DREAM_MAX_CHARACTERS, LOCALES, type Chart, type Locale } from '@sonaluna/domain';
 import { expect, it } from 'vitest';
 
 import { EVAL_DREAMS } from '../../../dev/ai/eval/dreams';
 import { estimateTokens } from '../../../server/src/ai/briefing';
 import { toMessages } from '../../../server/src/ai/prompt';
 import { dreamPrompt } from '../../../server/src/dreams/prompt';
-import { timedChart } from '../../support/aiCharts';
+import { commissionReading } from '../../../server/src/dreams/reading';
+import { timedChart, untimedChart } from '../../support/aiCharts';
 
 const OLLAMA_TOKENS = 4096;
 
@@ -29,6 +30,24 @@ it('explains the Moon and the bodies that bear on the feeling, as far as the dre
     promptFor('zh', characters).material.placements.flatMap(({ body, explanation }) =>
       explanation ? body : [],
     );
-  expect(explained(400)).toEqual(['moon', 'saturn', 'venus', 'neptune', 'sun']);
+  expect(explained(400)).toEqual(['moon', 'saturn', 'venus', 'sun', 'jupiter']);
   expect(explained(DREAM_MAX_CHARACTERS)).toEqual(['moon']);
+});
+
+const choicesFor = (chart: Chart): string[][] => {
+  const { schema } = commissionReading({ dream: '', feeling: 'calm', locale: 'en' }, chart).format;
+  return Object.values(schema.properties.meanings.properties).map(
+    (meaning) => meaning.properties.placement.enum,
+  );
+};
+
+it('offers each placement to one meaning only, so that no two draw on the same', () => {
+  const choices = choicesFor(timedChart);
+  expect(choices.map(({ length }) => length)).toEqual([3, 4, 3]);
+  expect(new Set(choices.flat()).size).toBe(10);
+  expect(choices[0][0]).toBe('Moon in Capricorn, 6th house');
+});
+
+it('offers no body whose sign is in doubt', () => {
+  expect(choicesFor(untimedChart)[0]).toEqual(['Neptune in Capricorn', 'Pluto in Scorpio']);
 });

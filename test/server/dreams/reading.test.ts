@@ -23,10 +23,10 @@ it('gives an image, meanings with their bodies, questions and the time of the ne
     createdAt: server.clock.now().toISOString(),
     status: 'done',
     centralImage: 'I was walking through a flooded library',
-    meanings: ['Moon in Capricorn', 'Venus in Aries', 'Neptune in Capricorn'].map((name) =>
+    meanings: ['Moon in Capricorn', 'Venus in Aries', 'Jupiter in Cancer'].map((name) =>
       expect.stringContaining(name),
     ),
-    linkedBodies: ['moon', 'venus', 'neptune'],
+    linkedBodies: ['moon', 'venus', 'jupiter'],
     questions: [expect.any(String), expect.any(String)],
     needsSupport: false,
     nextAt: new Date(server.clock.now().getTime() + DAY_MS).toISOString(),
@@ -72,6 +72,12 @@ describe('a usable reply', () => {
     expect((await submit()).body.centralImage).toBe('A flooded library.');
   });
 
+  it('links a meaning whose text names no body to the placement that the model chose', async () => {
+    const first = { placement: 'Pluto in Scorpio, 5th house', twoSentenceMeaning: 'A change.' };
+    ai.play(answering({ meanings: { first, second: venus } }));
+    expect((await submit()).body.linkedBodies).toEqual(['pluto', 'venus']);
+  });
+
   it('links a meaning to the body that its text speaks of', async () => {
     ai.play(meaning('Your Mars in Pisces may wade on.', 'sun'));
     expect((await submit()).body.linkedBodies).toEqual(['mars', 'venus']);
@@ -95,6 +101,7 @@ describe.each<[string, AiStep]>([
   ['five questions', answering({ questions: Array(5).fill('Why?') })],
   ['a link for an image', answering({ centralImage: 'https://example.com/sea.jpg' })],
   ['an endless image', answering({ centralImage: 'a door and '.repeat(30) })],
+  ['a placement for an image', answering({ centralImage: 'Moon in Capricorn, 6th house' })],
   ['a blank image', answering({ centralImage: ' … ' })],
   ['a body that is in no chart', meaning('The water may be an old hurt.', 'chiron')],
   ['a wrong sign', meaning('Your Moon in Leo wants applause.')],
