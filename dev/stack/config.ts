@@ -6,6 +6,9 @@ import { LOOPBACK } from '../listen';
 
 const PORT_RULE = 'PORT takes a number from 0 to 65533.';
 
+/** Without a GPU, a model on this computer needs minutes. */
+const LOCAL_AI_DEFAULTS = { AI_TIMEOUT_SECONDS: '300' };
+
 const schema = object({
   PORT: number()
     .typeError(PORT_RULE)
@@ -23,13 +26,14 @@ const schema = object({
 export const readStackConfig = (environment: NodeJS.ProcessEnv, defaultDataDir: string) => {
   const env = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
   const { PORT, HOST, DEV_AI } = schema.validateSync(env);
+  const ai = env.AI_BASE_URL ? ('own' as const) : DEV_AI;
   return {
-    env,
+    env: ai === 'local' ? { ...LOCAL_AI_DEFAULTS, ...env } : env,
     host: HOST,
     // With PORT=0 the system picks all three.
     ports: { api: PORT, desk: PORT && PORT + 1, metro: PORT && PORT + 2 },
     dataDir: path.resolve(env.DATA_DIR ?? defaultDataDir),
-    ai: env.AI_BASE_URL ? ('own' as const) : DEV_AI,
+    ai,
   };
 };
 

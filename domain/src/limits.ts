@@ -29,6 +29,8 @@ export const DREAM_MAX_CHARACTERS = 4000;
 export const DREAM_MAX_HIDDEN_WORDS = 200;
 export const DREAM_COOLDOWN_MS = DAY_MS;
 export const AI_TIMEOUT_MS = 45 * SECOND_MS;
+/** A server may be set to wait longer, and says how long in each reply. */
+export const AI_TIMEOUT_HEADER = 'x-ai-timeout-ms';
 
 export const FREE_FIRST_CHAPTERS = 3;
 export const CHAPTER_WINDOW_MS = DAY_MS;

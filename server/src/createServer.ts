@@ -1,3 +1,4 @@
+import { AI_TIMEOUT_HEADER } from '@sonaluna/domain';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
@@ -36,6 +37,7 @@ export const createServer = (parts: ServerParts): Express =>
     .use(logRequests(parts.log), helmet(), (_req, res, next) => {
       // One address gives each person another reply, so no cache may keep it.
       res.set('Cache-Control', 'no-store');
+      res.set(AI_TIMEOUT_HEADER, String(parts.settings.aiTimeoutMs));
       next();
     })
     .use(limitRate(parts.settings), readJsonBody, screenInput)

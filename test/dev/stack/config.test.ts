@@ -21,6 +21,13 @@ it('lets AI_BASE_URL outrank DEV_AI', () => {
   expect(configOf({ DEV_AI: 'local', AI_BASE_URL: 'http://127.0.0.1:0/v1' }).ai).toBe('own');
 });
 
+it('gives a local model five minutes, unless told otherwise', () => {
+  const secondsFor = (env: NodeJS.ProcessEnv) => configOf(env).env.AI_TIMEOUT_SECONDS;
+  expect(secondsFor({ DEV_AI: 'local' })).toBe('300');
+  expect(secondsFor({ DEV_AI: 'local', AI_TIMEOUT_SECONDS: '45' })).toBe('45');
+  expect(secondsFor({})).toBeUndefined();
+});
+
 it.each([
   [{ PORT: 'web' }, 'PORT takes a number'],
   [{ PORT: '65535' }, 'PORT takes a number'],

@@ -1,5 +1,8 @@
-import { expect, it } from 'vitest';
+import axios from 'axios';
+import { expect, it, vi } from 'vitest';
 
+import { ApiClient } from '../../../app/src/helpers/http';
+import { BookService } from '../../../app/src/services/books/BookService';
 import { generate } from '../../../server/src/ai/generate';
 import { commissionChapter } from '../../../server/src/books/chapter';
 import { timedChart } from '../../support/aiCharts';
@@ -19,6 +22,19 @@ it.each([
   expect(body).toMatchObject({ status: 'failed', error: { code: 'ai_timeout' } });
   expect((await person.get('/me')).body).toMatchObject({ lastDreamAt: null, chapter1Count: 0 });
   await person.post(path, request).expect(504);
+});
+
+it('tells the app how long to wait for the AI', async () => {
+  ai.play(silence);
+  const { deviceId, token } = await server.premium({ profile: true });
+  const http = axios.create({ baseURL: server.url, proxy: false });
+  const request = vi.spyOn(http, 'request');
+  const api = new ApiClient(http, { current: () => ({ deviceId, token }) });
+  await api.request({ url: '/me' });
+  await expect(new BookService(api).writeChapter(1, 'en')).rejects.toMatchObject({
+    code: 'ai_timeout',
+  });
+  expect(request.mock.calls.map(([{ timeout }]) => timeout)).toEqual([15_000, 15_300]);
 });
 
 it('holds both tries to one deadline', async () => {

@@ -1,12 +1,9 @@
-import { AI_TIMEOUT_MS, SECOND_MS } from '@sonaluna/domain';
+import { AI_TIMEOUT_HEADER, AI_TIMEOUT_MS, SECOND_MS } from '@sonaluna/domain';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
 import { isFailure, RequestFailure, toRequestFailure } from './RequestFailure';
 
 const TRAVEL_MS = 15 * SECOND_MS;
-
-/** Outlasts the server's own limit, so that its verdict arrives first. */
-export const GENERATION_TIMEOUT_MS = AI_TIMEOUT_MS + TRAVEL_MS;
 
 type Identity = {
   current: () => { deviceId: string; token: string | null; profileId: string | undefined };
@@ -16,14 +13,18 @@ type Identity = {
   onProfileMissing: () => Promise<void>;
 };
 
-type ApiRequest = Pick<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data' | 'timeout'> & {
+type ApiRequest = Pick<AxiosRequestConfig, 'method' | 'url' | 'params' | 'data'> & {
   /** Guests may make this call, so an expired session repeats it as one. */
   isForGuests?: boolean;
+  /** Outlasts the server's limit for the AI, so that its verdict arrives first. */
+  waitsForAi?: boolean;
 };
 
 type Call = ApiRequest & { profileId: string | undefined };
 
 export class ApiClient {
+  private aiTimeoutMs = AI_TIMEOUT_MS;
+
   constructor(
     private readonly http: AxiosInstance,
     private readonly identity: Identity,
@@ -58,18 +59,21 @@ export class ApiClient {
     }
   }
 
-  private async send<Reply>({ profileId, ...request }: Call): Promise<Reply> {
+  private async send<Reply>({ profileId, waitsForAi, ...request }: Call): Promise<Reply> {
     const { deviceId, token } = this.identity.current();
     const headers = {
       'X-Device-Id': deviceId,
       'X-Profile-Id': profileId,
       Authorization: token && `Bearer ${token}`,
     };
-    const { data, status } = await this.http
-      .request<Reply>({ timeout: TRAVEL_MS, ...request, headers })
+    const timeout = TRAVEL_MS + (waitsForAi ? this.aiTimeoutMs : 0);
+    const reply = await this.http
+      .request<Reply>({ ...request, timeout, headers })
       .catch((error: unknown) => Promise.reject(toRequestFailure(error)));
     // A hotel's sign-in page answers 200 too.
-    if (status !== 204 && typeof data !== 'object') throw new RequestFailure('unreachable');
-    return data;
+    if (reply.status !== 204 && typeof reply.data !== 'object')
+      throw new RequestFailure('unreachable');
+    this.aiTimeoutMs = Number(reply.headers[AI_TIMEOUT_HEADER] ?? AI_TIMEOUT_MS);
+    return reply.data;
   }
 }

@@ -1,6 +1,6 @@
 import type { Chapter, Locale } from '@sonaluna/domain';
 
-import { GENERATION_TIMEOUT_MS, type ApiClient } from '../../helpers/http';
+import type { ApiClient } from '../../helpers/http';
 
 export class BookService {
   constructor(private readonly api: ApiClient) {}
@@ -10,7 +10,7 @@ export class BookService {
       method: 'POST',
       url: '/books/chapter',
       data: { index, locale },
-      timeout: GENERATION_TIMEOUT_MS,
+      waitsForAi: true,
       isForGuests: index === 1,
     });
   }

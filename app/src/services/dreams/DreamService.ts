@@ -5,7 +5,7 @@ import type {
   DreamRequest,
 } from '@sonaluna/domain';
 
-import { GENERATION_TIMEOUT_MS, type ApiClient } from '../../helpers/http';
+import type { ApiClient } from '../../helpers/http';
 
 export class DreamService {
   constructor(private readonly api: ApiClient) {}
@@ -19,7 +19,7 @@ export class DreamService {
       method: 'POST',
       url: '/dreams',
       data,
-      timeout: GENERATION_TIMEOUT_MS,
+      waitsForAi: true,
     });
   }
 }
