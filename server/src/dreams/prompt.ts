@@ -68,7 +68,7 @@ ${SHARED_RULES}
 const PATTERNS: Record<Locale, string> = {
   en: '(The symbol) may stand for (what). With your (planet in sign), you may (how).',
   ru: '(Символ) может означать (что). (Планета в знаке) в вашей карте подсказывает, что (вывод).',
-  zh: '（意象）也许象征着（什么）。你的（行星在星座），提示你（怎样）。',
+  zh: '（意象）也许象征着（什么）。你的（某星）在（某座），提示你（怎样）。',
   es: '(El símbolo) puede representar (qué). Con tu (planeta en signo), quizá (cómo).',
   'pt-BR':
     '(O símbolo) pode representar (o quê). Com (planeta em signo) no seu mapa, talvez você (como).',

@@ -13,6 +13,8 @@ export type Reading = Omit<DreamInterpretation, 'id' | 'createdAt' | 'status'>;
 
 const FEWEST_ITEMS = 2;
 const MOST_ITEMS = 4;
+/** With room for one more, small models turn the next instruction, on self-harm, into a question. */
+const QUESTIONS_ASKED_FOR = 3;
 
 // The first two fields are never shown. Having just written them, the model keeps to both.
 const meaningFormat = (choices: BriefedPlacement[]) =>
@@ -38,7 +40,7 @@ const formatFor = (placements: BriefedPlacement[]) => ({
     questions: {
       type: 'array',
       minItems: FEWEST_ITEMS,
-      maxItems: MOST_ITEMS,
+      maxItems: QUESTIONS_ASKED_FOR,
       items: jsonText('An open question for reflection'),
     },
     needsSupport: {

@@ -34,12 +34,18 @@ it('explains the Moon and the bodies that bear on the feeling, as far as the dre
   expect(explained(DREAM_MAX_CHARACTERS)).toEqual(['moon']);
 });
 
-const choicesFor = (chart: Chart): string[][] => {
-  const { schema } = commissionReading({ dream: '', feeling: 'calm', locale: 'en' }, chart).format;
-  return Object.values(schema.properties.meanings.properties).map(
-    (meaning) => meaning.properties.placement.enum,
+const fieldsFor = (chart: Chart) =>
+  commissionReading({ dream: '', feeling: 'calm', locale: 'en' }, chart).format.schema.properties;
+
+const choicesFor = (chart: Chart): string[][] =>
+  Object.values(fieldsFor(chart).meanings.properties).map(
+    ({ properties }) => properties.placement.enum,
   );
-};
+
+it('leaves room for no more questions than it asks for', () => {
+  expect(promptFor('en', 400).instructions).toContain('three short open questions');
+  expect(fieldsFor(timedChart).questions.maxItems).toBe(3);
+});
 
 it('offers each placement to one meaning only, so that no two draw on the same', () => {
   const choices = choicesFor(timedChart);
