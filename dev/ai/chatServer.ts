@@ -7,6 +7,7 @@ import { listen, LOOPBACK } from '../listen';
 
 export type ChatRequest = {
   messages: AiMessage[];
+  temperature: number;
   max_tokens: number;
   response_format: { json_schema: AiRequest['format'] };
 };

@@ -8,7 +8,7 @@ import { loadRuntime } from './localRuntime';
 const DEFAULT_MODEL = 'hf:Qwen/Qwen3-4B-GGUF/Qwen3-4B-Q4_K_M.gguf';
 const CONTEXT_TOKENS = 6144;
 /** As Qwen advises for replies without thinking. */
-const SAMPLING = { temperature: 0.7, topP: 0.8, topK: 20 };
+const SAMPLING = { topP: 0.8, topK: 20 };
 /** Breaks the loops that small models fall into, and leaves room to repeat a placement's name. */
 const LOOP_PENALTY = { dryRepeatPenalty: { strength: 0.8, allowedLength: 16 } };
 
@@ -54,6 +54,7 @@ export const startLocalAi = async ({ env, dataDir }: LocalAiConfig): Promise<Run
       ...LOOP_PENALTY,
       grammar,
       maxTokens: request.max_tokens,
+      temperature: request.temperature,
       signal,
     };
     const { responseText, stopReason } = await session

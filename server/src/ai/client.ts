@@ -22,6 +22,9 @@ type Completion = {
   choices?: { message?: { content?: unknown }; finish_reason?: string }[];
 } | null;
 
+/** Ollama samples at 1 unless told otherwise, and small models then invent words. */
+const TEMPERATURE = 0.5;
+
 /** Carries the status alone: an error's body may quote the prompt. */
 export class AiRefusal extends Error {
   constructor(readonly status: number) {
@@ -48,6 +51,7 @@ export const createAiClient = ({
         messages,
         stream: false,
         max_tokens: maxTokens,
+        temperature: TEMPERATURE,
         reasoning_effort: reasoningEffort,
         response_format: { type: 'json_schema', json_schema: { ...format, strict: true } },
       }),

@@ -27,6 +27,7 @@ it('asks for a JSON schema in the fields that every compatible server takes', as
     messages,
     stream: false,
     max_tokens: 10,
+    temperature: 0.5,
     response_format: { type: 'json_schema', json_schema: { ...format, strict: true } },
   });
 });
