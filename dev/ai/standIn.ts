@@ -56,12 +56,15 @@ const reading = ({ locale, placements, dream }: DreamMaterial) => {
   };
 };
 
-const section = ({ name, explanation }: BriefedPlacement) =>
-  explanation ? [`## ${name}`, explanation] : [];
-
 const chapter = ({ locale, placements }: Material) => ({
   title: placements[0]?.name,
-  body: [`*${STAND_IN_WORDS[locale].notice}*`, ...placements.flatMap(section)].join('\n\n'),
+  body: placements
+    .filter(({ explanation }) => explanation)
+    .map(({ name, explanation }, at) => ({
+      heading: name,
+      fiveSentences:
+        at === 0 ? `*${STAND_IN_WORDS[locale].notice}*\n\n${explanation}` : explanation,
+    })),
 });
 
 /** A reading or a chapter made of the request's own material, which is its first line. */

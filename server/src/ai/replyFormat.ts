@@ -10,6 +10,13 @@ export const jsonObject = (properties: Record<string, object>) => ({
   additionalProperties: false,
 });
 
+export const jsonList = (items: object, { min, max }: { min: number; max: number }) => ({
+  type: 'array',
+  minItems: min,
+  maxItems: max,
+  items,
+});
+
 export const jsonText = (description: string) => ({ type: 'string', description });
 
 /** Text with at least one letter in it. */
@@ -24,6 +31,7 @@ const HEADING_MAX_CHARACTERS = 200;
 /** Shown in large type. When a small model runs on, only its first sentence is kept. */
 export const headingField = () =>
   proseField()
+    .transform((value: unknown) => (typeof value === 'string' ? value.replace(/^#+ /, '') : value))
     .transform((value: unknown) =>
       typeof value === 'string' && value.length > HEADING_MAX_CHARACTERS
         ? sentencesOf(value)[0]

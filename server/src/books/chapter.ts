@@ -1,19 +1,29 @@
 import type { Chapter, ChapterTheme, Chart, Locale } from '@sonaluna/domain';
-import { object } from 'yup';
+import { mixed, object } from 'yup';
 
 import { briefPlacements } from '../ai/briefing';
 import type { Commission } from '../ai/generate';
 import { SHARED_RULES, LANGUAGE_NAMES } from '../ai/prompt';
-import { headingField, jsonObject, jsonText, proseField } from '../ai/replyFormat';
+import { headingField, jsonList, jsonObject, jsonText, proseField } from '../ai/replyFormat';
 import { pointsForTheme, THEMES } from './themes';
 
 const PLACEMENT_TOKENS = 1600;
+const SECTIONS = 3;
+const BREAK_AFTER_PARAGRAPH = /\n\n(?<!^#.*\n\n)/m;
 
 const FORMAT = {
   name: 'book_chapter',
   schema: jsonObject({
     title: jsonText('The title of the chapter, in a few words'),
-    body: jsonText('The text of the chapter, in Markdown'),
+    // Asked for one long text, a small model may never end it.
+    body: jsonList(
+      jsonObject({
+        heading: jsonText('The heading of a section'),
+        fiveSentences: jsonText('The text of the section'),
+      }),
+      { min: SECTIONS, max: SECTIONS },
+    ),
+    question: jsonText('One question for reflection'),
   }),
 };
 
@@ -23,14 +33,29 @@ const withoutLinks = (markdown: string) =>
     .replace(/!?\[([^[\]]*)\](?:\((?:[^()\n]|\([^()\n]*\))*\)|\[[^[\]]*\])/g, '$1')
     .replace(/^\[[^[\]]+\]: .*$/gm, '');
 
-const replySchema = object({ title: headingField(), body: proseField() });
+const toPassage = (text: unknown) =>
+  proseField().validateSync(withoutLinks(proseField().validateSync(text)));
+
+const sectionSchema = object({ heading: headingField(), fiveSentences: proseField() }).required();
+
+const toMarkdown = (section: unknown) => {
+  const { heading, fiveSentences } = sectionSchema.validateSync(section);
+  return `## ${heading}\n\n${fiveSentences}`;
+};
+
+const replySchema = object({
+  title: headingField(),
+  body: mixed<string | unknown[]>(),
+  question: proseField().optional(),
+});
 
 const instructionsFor = (language: string) =>
   `You write one chapter of the Book of Destiny, a personal narrative drawn from the reader's natal chart, for self-reflection. You get JSON: the chart's "placements" that bear on the chapter, with explanations.
 
 Reply with one JSON object, every text in ${language}:
 - "title": an evocative title of 2 to 6 words, with no chapter number.
-- "body": about 300 words of Markdown, in three short sections under "##" headings. Name each placement that you draw on, explain it in your own words with an everyday example, and show how the placements work together. End with one question for reflection.
+- "body": a list of ${SECTIONS} sections. Each has a "heading" of a few words, and a paragraph in "fiveSentences" that names the placements it draws on and explains them in your own words, with an everyday example. The last shows how the placements work together.
+- "question": one short question for reflection.
 
 Rules:
 ${SHARED_RULES}
@@ -55,11 +80,10 @@ export const commissionChapter = (
   maxTokens: 2000,
   reader: { chart, locale },
   read: (json) => {
-    const { title, body } = replySchema.validateSync(json);
-    return {
-      title: title.replace(/^#+ /, ''),
-      body: proseField().validateSync(withoutLinks(body)),
-    };
+    const { title, body, question } = replySchema.validateSync(json);
+    // Not every server enforces the schema, so the body may come as one text.
+    const text = Array.isArray(body) ? body.map(toMarkdown).join('\n\n') : body;
+    return { title, body: (question ? [text, question] : [text]).map(toPassage).join('\n\n') };
   },
-  proseOf: ({ title, body }) => ({ heading: title, passages: [body] }),
+  proseOf: ({ title, body }) => ({ heading: title, passages: body.split(BREAK_AFTER_PARAGRAPH) }),
 });

@@ -6,7 +6,7 @@ import type { Reader } from '../ai/checks';
 import { readStatements } from '../ai/claims/claims';
 import { imageryOf } from '../ai/claims/mentions';
 import type { Commission } from '../ai/generate';
-import { headingField, jsonObject, jsonText, proseField } from '../ai/replyFormat';
+import { headingField, jsonList, jsonObject, jsonText, proseField } from '../ai/replyFormat';
 import { choicesByMeaning, dreamPrompt, type DreamToRead } from './prompt';
 
 export type Reading = Omit<DreamInterpretation, 'id' | 'createdAt' | 'status'>;
@@ -37,12 +37,10 @@ const formatFor = (placements: BriefedPlacement[]) => ({
         choicesByMeaning(placements).map(({ key, choices }) => [key, meaningFormat(choices)]),
       ),
     ),
-    questions: {
-      type: 'array',
-      minItems: FEWEST_ITEMS,
-      maxItems: QUESTIONS_ASKED_FOR,
-      items: jsonText('An open question for reflection'),
-    },
+    questions: jsonList(jsonText('An open question for reflection'), {
+      min: FEWEST_ITEMS,
+      max: QUESTIONS_ASKED_FOR,
+    }),
     needsSupport: {
       type: 'boolean',
       description: 'False unless the writer speaks of harming themselves in waking life',

@@ -48,6 +48,21 @@ it('leaves out the Rising when the birth time is unknown', async () => {
   expect(bodiesSent()).toEqual(['sun', 'moon', 'mars']);
 });
 
+it('asks for three sections and a question, and sets them as Markdown', async () => {
+  const body = [
+    { heading: '## Roots', fiveSentences: 'You take your time.' },
+    { heading: 'Wings', fiveSentences: 'You like to roam.' },
+  ];
+  ai.play(answering({ body, question: 'Where do you rest?' }));
+  expect((await write(await newGuest())).body.body).toBe(
+    '## Roots\n\nYou take your time.\n\n## Wings\n\nYou like to roam.\n\nWhere do you rest?',
+  );
+  expect(ai.calls[0].body.response_format.json_schema.schema).toMatchObject({
+    properties: { body: { minItems: 3, maxItems: 3 } },
+    required: ['title', 'body', 'question'],
+  });
+});
+
 it('keeps the words of a link or image and drops its address', async () => {
   const body =
     'You like [the sea](https://example.com/a_(b)) and ![stars](https://example.com/s.png).';
@@ -102,11 +117,15 @@ describe('limits', () => {
     for (const body of [
       'Your Sun in Leo shines.',
       'Dear [Name], you shine.',
-      'Вы сияете.',
+      'You take your time, and you like to roam.\n\nВы сияете без усилий.',
       '',
       '![](a.png)',
+      [],
+      [null],
+      [{ heading: 'Roots' }],
+      [{ heading: 'Roots', fiveSentences: 'Your Sun in Leo shines.' }],
     ]) {
-      ai.play(answering({ body }));
+      ai.play(answering({ body, question: 'Where do you rest?' }));
       expect((await write(guest).expect(502)).body.status).toBe('failed');
       expect(ai.calls).toHaveLength(2);
     }
