@@ -1,8 +1,10 @@
-import { wordingFor, type Chart, type ChartPoint, type Locale } from '@sonaluna/domain';
+import { wordingFor, type Chart, type ChartPoint, type Locale, type Sign } from '@sonaluna/domain';
 
 import { chartFacts, type ChartFact } from './chartFacts';
 
-export type BriefedPlacement = ChartFact & { name: string; explanation?: string };
+type SignedFact = ChartFact & { sign: Sign };
+
+export type BriefedPlacement = SignedFact & { name: string; explanation?: string };
 
 /** Close to Qwen3's tokenizer in all five languages. */
 export const estimateTokens = (text: string): number => {
@@ -12,10 +14,14 @@ export const estimateTokens = (text: string): number => {
   return Math.ceil(latin * 0.3 + cyrillic * 0.4 + (text.length - latin - cyrillic) * 0.8);
 };
 
-const describe = ({ body, sign, house }: ChartFact, locale: Locale, explainHouses: boolean) => {
+/** Told of a body whose sign is in doubt, a model makes one up. */
+export const signedFacts = (chart: Chart) =>
+  chartFacts(chart).filter((fact): fact is SignedFact => fact.sign !== undefined);
+
+const describe = ({ body, sign, house }: SignedFact, locale: Locale, explainHouses: boolean) => {
   const words = wordingFor(locale);
-  const title = sign ? words.placementTitle(body, sign) : words.pointName(body);
-  const text = sign ? words.placementText(body, sign) : words.pointText(body);
+  const title = words.placementTitle(body, sign);
+  const text = words.placementText(body, sign);
   if (!house || body === 'ascendant' || body === 'midheaven')
     return { name: title, explanation: text };
   return {
@@ -34,7 +40,7 @@ export const briefPlacements = (
   locale: Locale,
   { tokens = Infinity, explained = Infinity, explainHouses = true } = {},
 ): BriefedPlacement[] => {
-  const facts = chartFacts(chart);
+  const facts = signedFacts(chart);
   const described = points
     .flatMap((point) => facts.filter(({ body }) => body === point))
     .map((fact) => {

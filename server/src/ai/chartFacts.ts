@@ -7,7 +7,7 @@ export const ANGLES = ['ascendant', 'midheaven'] as const;
 
 export const isAngle = (point: ChartPoint): boolean => ANGLES.some((angle) => angle === point);
 
-/** All that the AI may be told of a chart, and all that it may say of one. */
+/** All that the AI may say of a chart. */
 export const chartFacts = (chart: Chart): ChartFact[] => [
   ...chart.placements.map(({ body, sign, house, possibleSigns }) => ({
     body,

@@ -7,8 +7,8 @@ import {
   type Locale,
 } from '@sonaluna/domain';
 
-import { briefPlacements, estimateTokens } from '../ai/briefing';
-import { chartFacts, type ChartFact } from '../ai/chartFacts';
+import { briefPlacements, estimateTokens, signedFacts } from '../ai/briefing';
+import type { ChartFact } from '../ai/chartFacts';
 import { SHARED_RULES, LANGUAGE_NAMES, type Material, type Prompt } from '../ai/prompt';
 
 /** `dream` is the filtered text. */
@@ -23,11 +23,10 @@ const BODIES_BY_MEANING: Record<string, ChartPoint[]> = {
   third: ['jupiter', 'saturn', 'uranus'],
 };
 
-/** What each meaning may draw on. Offered a body whose sign is in doubt, a model makes one up. */
 export const choicesByMeaning = <Fact extends ChartFact>(facts: Fact[]) =>
   Object.entries(BODIES_BY_MEANING).map(([key, bodies]) => ({
     key,
-    choices: facts.filter(({ body, sign }) => sign && bodies.includes(body)),
+    choices: facts.filter(({ body }) => bodies.includes(body)),
   }));
 
 /** With a reading's usual length, this fits the 4,096 tokens at which Ollama cuts by default. */
@@ -46,7 +45,7 @@ const BODIES_BY_FEELING: Record<Feeling, Body[]> = {
 };
 
 const instructionsFor = (language: string, chart: Chart) => {
-  const keys = choicesByMeaning(chartFacts(chart)).map(
+  const keys = choicesByMeaning(signedFacts(chart)).map(
     ({ key, choices }) => `"${key}" (draws on ${choices.map(({ body }) => body).join(' or ')})`,
   );
   return `You interpret a dream against the dreamer's natal chart, for self-reflection. You get JSON: the chart's "placements" with explanations, the "feeling" on waking, and the "dream".

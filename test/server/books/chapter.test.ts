@@ -43,9 +43,9 @@ it('writes eight chapters, each from the placements that bear on its theme and f
   );
 });
 
-it('leaves out the Rising when the birth time is unknown', async () => {
+it('leaves out the Rising and a Moon whose sign is in doubt when the birth time is unknown', async () => {
   await write(await server.guest({ profile: untimedProfile() })).expect(200);
-  expect(bodiesSent()).toEqual(['sun', 'moon', 'mars']);
+  expect(bodiesSent()).toEqual(['sun', 'mars']);
 });
 
 it('asks for three sections and a question, and sets them as Markdown', async () => {
