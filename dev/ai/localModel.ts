@@ -1,11 +1,9 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { messageOf, serveChat, type ChatRequest, type RunningAi } from './chatServer';
-import { loadRuntime } from './localRuntime';
+import { loadRuntime, type Runtime } from './localRuntime';
+import { resolveModelSource } from './modelSource';
 
-/** 2.5 GB, Apache 2.0, trained on all five languages, and from its makers' own repository. */
-const DEFAULT_MODEL = 'hf:Qwen/Qwen3-4B-GGUF/Qwen3-4B-Q4_K_M.gguf';
 const CONTEXT_TOKENS = 6144;
 /** As Qwen advises for replies without thinking. */
 const SAMPLING = { topP: 0.8, topK: 20 };
@@ -14,25 +12,22 @@ const LOOP_PENALTY = { dryRepeatPenalty: { strength: 0.8, allowedLength: 16 } };
 
 type LocalAiConfig = { env: NodeJS.ProcessEnv; dataDir: string };
 
-/** `model` is a GGUF file: its path, its URL, or `hf:owner/repository/file`. */
-const locate = (model: string) => {
-  if (/^(hf|https?):/.test(model)) return model;
-  if (!existsSync(model))
-    throw new Error(`DEV_AI_MODEL: there is no file at ${path.resolve(model)}`);
-  return path.resolve(model);
+const downloadModel = async (runtime: Runtime, url: string, filePath: string) => {
+  const destination = { directory: path.dirname(filePath), fileName: path.basename(filePath) };
+  try {
+    await runtime.resolveModelFile(url, destination);
+  } catch (cause) {
+    const message = `Download of ${url} failed. Retry, or set DEV_AI_MODEL to a GGUF file path.`;
+    throw new Error(message, { cause });
+  }
 };
 
 export const startLocalAi = async ({ env, dataDir }: LocalAiConfig): Promise<RunningAi> => {
-  const source = locate(env.DEV_AI_MODEL || DEFAULT_MODEL);
+  const { filePath, downloadUrl } = resolveModelSource(dataDir, env.DEV_AI_MODEL);
   const runtime = await loadRuntime(dataDir);
-  const modelPath = await runtime
-    .resolveModelFile(source, path.resolve(dataDir, 'models'))
-    .catch((cause: unknown) => {
-      const advice = 'Try again, or set DEV_AI_MODEL to a GGUF file on this computer.';
-      throw new Error(`Could not download ${source}. ${advice}`, { cause });
-    });
+  if (downloadUrl) await downloadModel(runtime, downloadUrl, filePath);
   const llama = await runtime.getLlama({ build: 'never', logLevel: 'error' });
-  const model = await llama.loadModel({ modelPath });
+  const model = await llama.loadModel({ modelPath: filePath });
   const threads = Number(env.DEV_AI_THREADS) || undefined;
   const context = await model.createContext({ contextSize: { max: CONTEXT_TOKENS }, threads });
   const contextSequence = context.getSequence();
@@ -65,7 +60,7 @@ export const startLocalAi = async ({ env, dataDir }: LocalAiConfig): Promise<Run
 
   // One sequence serves one request at a time.
   let queue: Promise<unknown> = Promise.resolve();
-  const server = await serveChat(path.basename(source, '.gguf'), (request, signal) => {
+  const server = await serveChat(path.basename(filePath, '.gguf'), (request, signal) => {
     const turn = queue.then(() => answer(request, signal));
     queue = Promise.allSettled([turn]);
     return turn;

@@ -30,8 +30,11 @@ type Session = {
 };
 
 /** What is used of the package. Its own types are absent until it is installed. */
-type Runtime = {
-  resolveModelFile: (uriOrPath: string, directory: string) => Promise<string>;
+export type Runtime = {
+  resolveModelFile: (
+    url: string,
+    options: { directory: string; fileName: string },
+  ) => Promise<string>;
   getLlama: (options: { build: 'never'; logLevel: 'error' }) => Promise<Llama>;
   resolveChatWrapper: (model: Model, options: object) => object;
   LlamaChatSession: new (options: object) => Session;

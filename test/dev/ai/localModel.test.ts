@@ -36,7 +36,7 @@ beforeEach(() => {
   promptWithMeta.mockReset();
 });
 
-const start = async (env = {}) => {
+const startTestServer = async (env = {}) => {
   const local = await startLocalAi({ env, dataDir });
   onTestFinished(local.stop);
   const format = { name: 'test', schema: { type: 'object' } };
@@ -48,22 +48,32 @@ const start = async (env = {}) => {
   return { ...local, ask };
 };
 
-it("downloads the default model into the data folder, or takes the user's file", async () => {
-  expect((await start()).model).toBe('Qwen3-4B-Q4_K_M');
-  expect(resolveModelFile).toHaveBeenCalledWith(
-    expect.stringMatching(/^hf:Qwen\//),
-    path.join(dataDir, 'models'),
-  );
-  const file = path.join(dataDir, 'mine.gguf');
-  writeFileSync(file, '');
-  expect((await start({ DEV_AI_MODEL: path.relative('.', file) })).model).toBe('mine');
-  expect(resolveModelFile).toHaveBeenLastCalledWith(file, expect.any(String));
+it('downloads a DEV_AI_MODEL URL to its cache path', async () => {
+  const url = 'https://models.test/chat/small.gguf';
+  await startTestServer({ DEV_AI_MODEL: url });
+  expect(resolveModelFile).toHaveBeenCalledWith(url, {
+    directory: path.join(dataDir, 'models/models.test/chat'),
+    fileName: 'small.gguf',
+  });
 });
 
-it('says what to do about a missing file or a failed download', async () => {
-  await expect(start({ DEV_AI_MODEL: 'absent.gguf' })).rejects.toThrow(/no file at .*absent\.gguf/);
+it('skips the download for a DEV_AI_MODEL file path', async () => {
+  const filePath = path.join(dataDir, 'custom.gguf');
+  writeFileSync(filePath, '');
+  await startTestServer({ DEV_AI_MODEL: filePath });
+  expect(resolveModelFile).not.toHaveBeenCalled();
+});
+
+it('derives the model name from the file name', async () => {
+  const { model } = await startTestServer();
+  expect(model).toBe('Qwen3-4B-Q4_K_M');
+});
+
+it('names the URL and DEV_AI_MODEL when the download fails', async () => {
   resolveModelFile.mockRejectedValue(new Error('403'));
-  await expect(start()).rejects.toThrow(/Could not download .* set DEV_AI_MODEL/);
+  await expect(startTestServer()).rejects.toThrow(
+    /Download of https:\S+ failed.* set DEV_AI_MODEL/,
+  );
 });
 
 it('answers one request at a time, held to its schema and length', async () => {
@@ -74,7 +84,7 @@ it('answers one request at a time, held to its schema and length', async () => {
     busy--;
     return { responseText, stopReason: prompt === 'long' ? 'maxTokens' : 'eogToken' };
   });
-  const { ask } = await start();
+  const { ask } = await startTestServer();
   expect(await Promise.all([ask('short'), ask('long')])).toEqual([
     { text: 'short 1', cutOff: false },
     { text: 'long 1', cutOff: true },
@@ -96,7 +106,7 @@ it('stops writing for a caller who has left, and serves the next', async () => {
         }),
     )
     .mockResolvedValue({ responseText: 'next' });
-  const { ask } = await start();
+  const { ask } = await startTestServer();
   await expect(ask('first', caller.signal)).rejects.toThrow(/abort/);
   expect((await ask('second')).text).toBe('next');
 });
