@@ -1,12 +1,12 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 
-import { afterAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startLocalAi } from '../../../dev/ai/localModel';
 import { createAiClient } from '../../../server/src/ai/client';
+import { tempFolder } from '../../support/tempFolder';
 
 // The real runtime and a model take gigabytes; `npm run eval:dreams` runs those.
 const { resolveModelFile, promptWithMeta } = vi.hoisted(() => ({
@@ -29,8 +29,11 @@ vi.mock('../../../dev/ai/localRuntime', () => ({
   }),
 }));
 
-const dataDir = mkdtempSync(path.join(tmpdir(), 'sonaluna-model-'));
-afterAll(() => rmSync(dataDir, { recursive: true }));
+const getTempPath = tempFolder();
+const dataDir = getTempPath();
+const customModelPath = getTempPath('custom.gguf');
+writeFileSync(customModelPath, '');
+
 beforeEach(() => {
   resolveModelFile.mockReset().mockResolvedValue('model.gguf');
   promptWithMeta.mockReset();
@@ -48,6 +51,14 @@ const startTestServer = async (env = {}) => {
   return { ...local, ask };
 };
 
+it('downloads the default model when DEV_AI_MODEL is unset', async () => {
+  await startTestServer();
+  expect(resolveModelFile).toHaveBeenCalledWith(expect.stringContaining('/Qwen/'), {
+    directory: expect.stringContaining(path.join(dataDir, 'models')),
+    fileName: 'Qwen3-4B-Q4_K_M.gguf',
+  });
+});
+
 it('downloads a DEV_AI_MODEL URL to its cache path', async () => {
   const url = 'https://models.test/chat/small.gguf';
   await startTestServer({ DEV_AI_MODEL: url });
@@ -58,13 +69,16 @@ it('downloads a DEV_AI_MODEL URL to its cache path', async () => {
 });
 
 it('skips the download for a DEV_AI_MODEL file path', async () => {
-  const filePath = path.join(dataDir, 'custom.gguf');
-  writeFileSync(filePath, '');
-  await startTestServer({ DEV_AI_MODEL: filePath });
+  await startTestServer({ DEV_AI_MODEL: customModelPath });
   expect(resolveModelFile).not.toHaveBeenCalled();
 });
 
-it('derives the model name from the file name', async () => {
+it('derives the model name from a DEV_AI_MODEL file path', async () => {
+  const { model } = await startTestServer({ DEV_AI_MODEL: customModelPath });
+  expect(model).toBe('custom');
+});
+
+it('derives the model name from the default URL', async () => {
   const { model } = await startTestServer();
   expect(model).toBe('Qwen3-4B-Q4_K_M');
 });
